@@ -1,0 +1,1 @@
+export const icons = {} as const;

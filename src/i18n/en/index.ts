@@ -1,0 +1,27 @@
+import { appearance } from "./appearance";
+import { car } from "./car";
+import { common } from "./common";
+import { devices } from "./devices";
+import { feedback } from "./feedback";
+import { firmware } from "./firmware";
+import { gateway } from "./gateway";
+import { icons } from "./icons";
+import { link } from "./link";
+import { panel } from "./panel";
+import { settings } from "./settings";
+import { weight } from "./weight";
+
+export const en = {
+  common,
+  devices,
+  link,
+  settings,
+  panel,
+  appearance,
+  icons,
+  weight,
+  gateway,
+  feedback,
+  firmware,
+  car,
+};

@@ -1,0 +1,3 @@
+import type { Translated } from "../dictionary";
+
+export const feedback: Translated<"feedback"> = {};
