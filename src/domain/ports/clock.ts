@@ -5,6 +5,6 @@ export interface Clock {
   now(): number;
   /** Milliseconds since 1970, for anything shown as a time or an age. */
   wallTime(): number;
-  /** May fire late or never: phones stop timers in the background. Only the scheduler calls it. */
+  /** May fire late or never: phones stop timers in the background. */
   setTimer(delayMs: number, fire: () => void): Cancel;
 }

@@ -52,7 +52,7 @@ export interface ConnectRequest {
  * operation in flight; starting another abandons one that has hung.
  */
 export interface UnitLink {
-  /** Reports the state once it has settled, then every change. */
+  /** Reports the settled state, then every change. On iOS that starts with the first scan or connect. */
   watchRadio(listener: (state: RadioState) => void): Cancel;
   /** Asks for permission if needed. Repeats a unit as it is heard again. An error ends the scan. */
   scan(onSighting: (sighting: Sighting) => void, onError: (error: LinkError) => void): Cancel;
