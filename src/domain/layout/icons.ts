@@ -1,0 +1,118 @@
+/** The bundled icons, by the names that layouts use. */
+export const ICON_GROUPS = {
+  lights: [
+    "light",
+    "ceiling-light",
+    "work-light",
+    "spotlight",
+    "light-bar",
+    "low-beam",
+    "fog-light",
+    "side-light",
+    "beacon",
+    "led-strip",
+    "porch-light",
+    "reading-light",
+    "torch",
+    "night-light",
+    "lantern",
+    "hazard",
+  ],
+  climate: [
+    "fan",
+    "fan-in",
+    "fan-out",
+    "heater",
+    "flame",
+    "air-conditioning",
+    "cooling",
+    "thermometer",
+    "vent",
+    "blower",
+    "seat-heat",
+    "defrost",
+    "heat",
+    "helmet",
+  ],
+  water: ["pump", "bilge-pump", "water", "tap", "shower", "boiler", "drain", "toilet", "spray"],
+  power: [
+    "switch",
+    "power",
+    "plug",
+    "socket",
+    "inverter",
+    "battery",
+    "solar",
+    "usb",
+    "charger",
+    "generator",
+  ],
+  access: [
+    "lock",
+    "key",
+    "door",
+    "car-door",
+    "window",
+    "step",
+    "ladder",
+    "awning",
+    "ramp",
+    "alarm",
+    "camera",
+  ],
+  machinery: [
+    "engine",
+    "compressor",
+    "winch",
+    "crane",
+    "excavator",
+    "forklift",
+    "tipper",
+    "oil",
+    "fuel",
+    "traction",
+    "gear",
+    "saw",
+    "wrench",
+    "horn",
+    "magnet",
+  ],
+  movement: [
+    "up",
+    "down",
+    "left",
+    "right",
+    "extend",
+    "retract",
+    "rotate-left",
+    "rotate-right",
+    "slow",
+    "fast",
+  ],
+  living: ["fridge", "stove", "coffee", "bed", "tv", "speaker", "wifi", "tent"],
+  vehicles: [
+    "van",
+    "motorhome",
+    "trailer",
+    "snowmobile",
+    "boat",
+    "anchor",
+    "compass",
+    "radar",
+    "tree",
+    "dog",
+  ],
+} as const;
+
+export type IconGroup = keyof typeof ICON_GROUPS;
+export type ButtonIcon = (typeof ICON_GROUPS)[IconGroup][number];
+
+const BY_NAME = new Map<string, ButtonIcon>(
+  Object.values(ICON_GROUPS)
+    .flat()
+    .map((icon) => [icon, icon]),
+);
+
+export function knownIcon(name: string): ButtonIcon {
+  return BY_NAME.get(name) ?? "switch";
+}
