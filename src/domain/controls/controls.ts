@@ -66,8 +66,8 @@ export class Controls {
     return this.act(buttonId, ["momentary"], (button, { holds }) => holds.pulse(button));
   }
 
-  release(buttonId: string): void {
-    this.live?.holds.release(buttonId);
+  release(buttonId: string): boolean {
+    return this.live?.holds.release(buttonId) ?? false;
   }
 
   releaseAll(): void {

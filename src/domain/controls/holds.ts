@@ -93,13 +93,13 @@ export class Holds {
     this.commands.send({ button, level: FULL_LEVEL, until: () => until, once: true });
   }
 
-  release(buttonId: string): void {
-    for (const hold of this.byChannel.values()) {
-      if (hold.button.id !== buttonId) continue;
-      this.halt(hold);
-      this.commands.send({ button: hold.button, level: 0 });
-      this.forget(hold);
-    }
+  release(buttonId: string): boolean {
+    const hold = [...this.byChannel.values()].find(({ button }) => button.id === buttonId);
+    if (!hold) return false;
+    this.halt(hold);
+    this.commands.send({ button: hold.button, level: 0 });
+    this.forget(hold);
+    return true;
   }
 
   releaseAll(): void {

@@ -7,7 +7,7 @@ import { GATT, PREFERRED_MTU } from "../../domain/protocol/gatt";
 import type { BleRadio } from "./ble-radio";
 import { regardless, toLinkError } from "./link-errors";
 
-const transactions = 0;
+let transactions = 0;
 
 /** One attempt at a unit and the link it leads to. Whatever reaches it after its end is dropped. */
 export class BleAttempt {
