@@ -1,1 +1,30 @@
-export const car = {} as const;
+export const car = {
+  showControls: "Show controls",
+  range: "Buttons {{first}}–{{last}}",
+  more: "More",
+  notShown: "{{count}} more not shown",
+  noGateway: "No gateway is set up",
+  noGatewayDetail: "Controls appear here when the vehicle has a gateway.",
+  controlUnit: "{{name}} is a control unit",
+  controlUnitDetail: "Only a gateway shows its controls here.",
+  connectTo: "Connect to {{name}}",
+  tryNow: "Try now",
+  waitDetail: "The controls return by themselves.",
+  unavailableDetail: "The controls are not available right now.",
+  updating: "The gateway is restarting after an update.",
+  ok: "OK",
+  ask: {
+    lock: "Lock {{label}}?",
+    unlock: "Unlock {{label}}?",
+    on: "Switch on {{label}}?",
+    off: "Switch off {{label}}?",
+    run: "Run {{label}} for half a second?",
+  },
+  confirm: {
+    lock: "Lock",
+    unlock: "Unlock",
+    on: "Switch on",
+    off: "Switch off",
+    run: "Run",
+  },
+} as const;

@@ -11,6 +11,7 @@ export const common = {
   unknown: "Unknown",
   number: "{{value, number}}",
   percent: "{{value, number}} %",
+  percentSign: "%",
   volts: "{{value, number(minimumFractionDigits: 1; maximumFractionDigits: 2)}} V",
   time: "{{value, datetime(hour: numeric; minute: 2-digit; second: 2-digit)}}",
   age: {

@@ -1,1 +1,20 @@
-export const weight = {} as const;
+export const weight = {
+  title: "Weight",
+  kg: "{{value, number}} kg",
+  unit: "kg",
+  left: "{{value, number}} kg payload left",
+  over: "Overweight by {{value, number}} kg",
+  stale: "Stale · {{age}}",
+  unavailable: "Unavailable",
+  why: {
+    offline: "A reading comes once the unit is connected.",
+    none: "The scale has not reported yet. Check that it has power.",
+    impossible: "The scale sent an impossible reading. Check its sensors.",
+  },
+  readAt: "Read at {{time}} · {{age}}",
+  total: "Total",
+  front: "Front axle",
+  rear: "Rear axle",
+  maximum: "Maximum",
+  payloadLeft: "Payload left",
+} as const;

@@ -1,3 +1,47 @@
 import type { Translated } from "../dictionary";
 
-export const appearance: Translated<"appearance"> = {};
+export const appearance: Translated<"appearance"> = {
+  preview: "Aperçu",
+  label: "Libellé",
+  labelProblems: {
+    empty: "Saisissez un libellé de 1 à 24 caractères.",
+    "too-long": "Un libellé compte au plus 24 caractères.",
+  },
+  colour: "Couleur",
+  palette: "Palette",
+  hexNote: "Hex",
+  gone: "Ce bouton n’existe plus",
+  goneBody: "La nouvelle disposition du boîtier ne le contient plus.",
+  hex: "Couleur hexadécimale",
+  hexProblem: "Utilisez 3 ou 6 chiffres hexadécimaux, comme #2E7D32.",
+  colours: {
+    amber: "Ambre",
+    yellow: "Jaune",
+    orange: "Orange",
+    red: "Rouge",
+    green: "Vert",
+    teal: "Turquoise",
+    blue: "Bleu",
+    ice: "Glacier",
+    violet: "Violet",
+    steel: "Acier",
+  },
+  iconAndChannel: "Icône et voie",
+  icon: "Icône",
+  searchIcons: "Rechercher une icône",
+  noIcons: "Aucune icône ne correspond. Essayez un autre mot.",
+  chooseChannel: "Affecter à une voie",
+  channel: "Voie {{channel}}",
+  unused: "inutilisée",
+  interlocked: "interverrouillée",
+  types: {
+    toggle: "Interrupteur",
+    dimmer: "Variateur",
+    momentary: "À maintenir",
+  },
+  save: "Enregistrer",
+  reset: "Rétablir",
+  discardQuestion: "Abandonner vos modifications\u00a0?",
+  discardBody: "Ce bouton gardera son aspect.",
+  discard: "Abandonner",
+};

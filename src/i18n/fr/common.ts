@@ -13,6 +13,7 @@ export const common: Translated<"common"> = {
   unknown: "Inconnu",
   number: "{{value, number}}",
   percent: "{{value, number}}\u00a0%",
+  percentSign: "%",
   volts: "{{value, number(minimumFractionDigits: 1; maximumFractionDigits: 2)}}\u00a0V",
   time: "{{value, datetime(hour: numeric; minute: 2-digit; second: 2-digit)}}",
   age: {

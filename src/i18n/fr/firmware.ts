@@ -1,3 +1,92 @@
 import type { Translated } from "../dictionary";
 
-export const firmware: Translated<"firmware"> = {};
+export const firmware: Translated<"firmware"> = {
+  title: "Mise à jour",
+  current: "Actuelle",
+  offered: "Proposée",
+  choose: "Choisir un fichier",
+  update: "Mettre à jour",
+  tryAgain: "Réessayer",
+  updating: "Mise à jour…",
+  marks: {
+    passed: "fait",
+    failed: "non rempli",
+    running: "en cours",
+    waiting: "en attente",
+  },
+  sent: "{{sent, number}} sur {{size, number}}\u00a0ko",
+  size: "{{name}} · {{size, number}}\u00a0ko",
+  secondsLeft: "{{speed, number(maximumFractionDigits: 1)}}\u00a0ko/s · encore {{count}}\u00a0s",
+  minutesLeft: "{{speed, number(maximumFractionDigits: 1)}}\u00a0ko/s · encore {{count}}\u00a0min",
+  warning: "Les sorties peuvent se couper au redémarrage",
+  warningBody: "Garez-vous d’abord et sécurisez ce qui ne doit pas s’arrêter.",
+  steps: {
+    gateway: "Passerelle connectée",
+    noGateway: "En attente d’une passerelle",
+    noGatewayAdvice: "Connectez-en une\u00a0; le fichier reste prêt",
+    controlUnit: "Seules les passerelles se mettent à jour",
+    noFile: "Aucun fichier",
+    noFileAdvice: "Choisissez-en un ou partagez-le vers Auxhand",
+    checking: "Vérification du fichier · {{percent}}\u00a0%",
+    checked: "Fichier vérifié",
+    refused: "Fichier refusé",
+    vehicle: "Batterie du véhicule",
+    phone: "Batterie du téléphone",
+    gate: "{{measured}} · minimum {{needed}}",
+    transfer: "Transfert",
+    transferring: "Transfert en cours",
+    erasing: "La passerelle fait de la place",
+    stayNear: "Restez près du véhicule",
+    verify: "Vérification",
+    reboot: "Redémarrage",
+    rebooting: "Cela peut prendre deux minutes",
+  },
+  ask: {
+    same: "Réinstaller la même version\u00a0?",
+    older: "Installer une version plus ancienne\u00a0?",
+    unknown: "Installer cette version\u00a0?",
+    body: "La passerelle utilise la version {{current}} et le fichier contient la {{offered}}.",
+    confirm: "Installer",
+  },
+  done: "Mise à jour en {{version}} réussie",
+  doneBody: "La passerelle confirme le nouveau micrologiciel.",
+  cancelled: "Mise à jour annulée",
+  failed: "Échec de la mise à jour",
+  failedHint: "La raison figure dans Réglages, Micrologiciel de la passerelle.",
+  keepsOld: "La passerelle utilise toujours la version {{version}}.",
+  errors: {
+    "link-lost": "La liaison a été perdue. Un nouvel essai reprendra où il s’est arrêté.",
+    stalled: "La passerelle n’accepte plus de données. Rapprochez-vous et réessayez.",
+    "no-response": "La passerelle n’a pas répondu.",
+    interrupted: "L’application a été fermée avant la fin de la mise à jour.",
+    reverted: "Le nouveau micrologiciel n’a pas démarré et la passerelle est revenue à l’ancien.",
+    "not-installed":
+      "La liaison a été perdue à la dernière étape et le nouveau micrologiciel n’est pas utilisé.",
+    "no-return":
+      "La passerelle n’est pas revenue après son redémarrage. Vérifiez son alimentation et reconnectez-vous pour connaître sa version.",
+    "low-power": "{{source}} trop faible\u00a0: {{reading}}.",
+  },
+  fileProblem: "Ce fichier est inutilisable",
+  files: {
+    archive: "C’est un zip ou une autre archive. Décompressez-la et choisissez l’image signée.",
+    "intel-hex":
+      "C’est un fichier Intel HEX, destiné à un programmateur. Demandez l’image binaire signée au fabricant.",
+    "s-record":
+      "C’est un fichier S-record, destiné à un programmateur. Demandez l’image binaire signée au fabricant.",
+    elf: "C’est un fichier ELF, destiné à un débogueur. Demandez l’image binaire signée au fabricant.",
+    uf2: "C’est une image UF2, destinée à une autre puce.",
+    esp: "C’est une image Espressif, destinée à une autre puce.",
+    unsigned:
+      "C’est un micrologiciel brut sans en-tête MCUboot\u00a0: non signé ou destiné à une autre puce.",
+    "web-page": "C’est une page web\u00a0: le téléchargement a sans doute échoué. Recommencez-le.",
+    unknown: "Ce n’est pas une image de micrologiciel MCUboot.",
+    empty: "Il est vide. Téléchargez-le de nouveau.",
+    "too-large": "Il est trop grand\u00a0: la limite est de 16\u00a0Mio.",
+    unreadable: "Il n’a pas pu être lu. Enregistrez-le sur cet appareil, puis choisissez-le.",
+    "cut-off": "Il est tronqué. Téléchargez-le de nouveau.",
+    damaged:
+      "Il est abîmé\u00a0: son contenu ne correspond pas à son empreinte ou à ses longueurs. Téléchargez-le de nouveau.",
+    "no-hash":
+      "Il ne porte aucune empreinte, la mise à jour serait invérifiable. Demandez l’image signée au fabricant.",
+  },
+};

@@ -6,22 +6,24 @@ import { feedback } from "./feedback";
 import { firmware } from "./firmware";
 import { gateway } from "./gateway";
 import { icons } from "./icons";
+import { layout } from "./layout";
 import { link } from "./link";
 import { panel } from "./panel";
 import { settings } from "./settings";
 import { weight } from "./weight";
 
 export const fr = {
+  appearance,
+  car,
   common,
   devices,
-  link,
-  settings,
-  panel,
-  appearance,
-  icons,
-  weight,
-  gateway,
   feedback,
   firmware,
-  car,
+  gateway,
+  icons,
+  layout,
+  link,
+  panel,
+  settings,
+  weight,
 };

@@ -1,3 +1,100 @@
 import type { Translated } from "../dictionary";
 
-export const link: Translated<"link"> = {};
+export const link: Translated<"link"> = {
+  phases: {
+    disconnected: "Non connecté",
+    connecting: "Connexion…",
+    pairing: "Appairage…",
+    connected: "Connecté",
+    reconnecting: "Reconnexion…",
+    released: "Non connecté",
+    failed: "Non connecté",
+  },
+  lastHeard: "Dernier contact {{age}}",
+  reconnect: "Reconnecter",
+  openSettings: "Ouvrir les réglages",
+  pairingTitle: "Appairer ce boîtier",
+  pairingBody: "Appuyez sur le bouton d’appairage du boîtier, puis acceptez sur le téléphone.",
+  problems: {
+    off: {
+      title: "Activez le Bluetooth.",
+      body: "Auxhand joint le véhicule par Bluetooth.",
+    },
+    denied: {
+      title: "Autorisation Bluetooth requise",
+      body: "Auxhand ne s’en sert que pour trouver et commander vos boîtiers. Autorisez Bluetooth ou Appareils à proximité dans les réglages\u00a0; jusqu’à Android 11, il s’agit de Position.",
+    },
+    unsupported: {
+      title: "Cet appareil n’a pas de Bluetooth LE",
+      body: "Utilisez un téléphone ou une tablette avec Bluetooth Low Energy.",
+    },
+    "location-off": {
+      title: "Activez la localisation pour rechercher",
+      body: "Jusqu’à Android 11, la recherche Bluetooth exige la localisation. Auxhand ne lit jamais votre position.",
+    },
+    "scan-failed": {
+      title: "La recherche n’a pas démarré",
+      body: "Attendez trente secondes et réessayez. Sinon, désactivez puis réactivez le Bluetooth.",
+    },
+    "pairing-refused": {
+      title: "Appairage refusé",
+      body: "Appuyez sur le bouton d’appairage du boîtier, reconnectez-vous et acceptez sur le téléphone.",
+    },
+    "stale-bond": {
+      title: "Le boîtier a oublié ce téléphone",
+      body: "Supprimez le boîtier dans les réglages Bluetooth du système. Appuyez ensuite sur son bouton d’appairage et reconnectez-vous.",
+    },
+    "newer-protocol": {
+      title: "Mettez l’application à jour",
+      body: "Ce boîtier est plus récent que cette version d’Auxhand.",
+    },
+    unreachable: {
+      title: "Boîtier injoignable",
+      body: "Il est peut-être hors de portée, éteint ou utilisé par un autre téléphone.",
+    },
+  },
+  refusals: {
+    "bad-request": "Le boîtier n’a pas compris la demande.",
+    "no-channel": "Le boîtier n’a pas cette voie. Actualisez la disposition.",
+    busy: "Le boîtier est occupé. Réessayez dans un instant.",
+    "low-battery": "La batterie du véhicule est trop faible.",
+    "too-large": "L’image est trop grande pour cette passerelle.",
+    "bad-hash": "L’image a été altérée pendant le transfert.",
+    "bad-image": "L’image est destinée à un autre produit ou n’est pas signée par le fabricant.",
+    flash: "Le boîtier n’a pas pu écrire dans sa mémoire.",
+    other: "Le boîtier a refusé pour une raison inconnue.",
+  },
+  info: {
+    title: "Infos de connexion",
+    name: "Nom du boîtier",
+    id: "Identifiant",
+    serial: "Numéro de série",
+    firmware: "Micrologiciel",
+    layout: "Version de disposition",
+    state: "État",
+    rssi: "RSSI",
+    mtu: "MTU",
+    volts: "Batterie du véhicule",
+    roundTrip: "Aller-retour",
+    milliseconds: "{{value, number}}\u00a0ms",
+    lastError: "Dernière erreur",
+    none: "Aucune",
+    unit: "Boîtier",
+    live: "Liaison",
+    lastKnown: "Liaison · dernières valeurs",
+    events: "Événements",
+    noEvents: "Aucun événement pour l’instant.",
+    identify: "Identifier",
+    blinking: "Le voyant du boîtier clignote",
+  },
+  events: {
+    reached: "Boîtier joint",
+    pairing: "Appairage",
+    connected: "Liaison prête",
+    disconnected: "Liaison fermée par l’application",
+    lost: "Liaison perdue",
+    missed: "Tentative échouée",
+    malformed: "Message incorrect ignoré",
+    "operation-failed": "Lecture ou écriture échouée",
+  },
+};
