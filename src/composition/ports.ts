@@ -1,3 +1,4 @@
+import type { CarDisplay } from "../domain/ports/car-display";
 import type { TextClipboard } from "../domain/ports/clipboard";
 import type { Clock } from "../domain/ports/clock";
 import type { Haptics, Sound } from "../domain/ports/cues";
@@ -14,6 +15,7 @@ import type { UnitLink } from "../domain/ports/unit-link";
 /** Everything the app needs from the device. An entry point builds these and hands them in. */
 export interface Ports {
   battery: PhoneBattery;
+  car: CarDisplay;
   clipboard: TextClipboard;
   clock: Clock;
   display: Display;

@@ -1,4 +1,5 @@
 import type { i18n } from "i18next";
+import { followCar } from "../car/car-visit";
 import { followPresence } from "../domain/link/presence";
 import { type Cancel, cancelAll } from "../domain/ports/cancel";
 import { chooseLocale } from "../i18n/choose-locale";
@@ -30,15 +31,20 @@ export async function startApp(ports: Ports): Promise<Auxhand> {
     followPresence({ link, claims, foreground, radio: ports.unitLink, timers: scheduler }),
     services.scanner.follow(foreground),
     services.cues.follow(services.notices),
-    services.firmwareFile.followShared(),
+    services.firmwareFile.followShared(link, services.units),
+    // A new file starts a new story: the last job's outcome is no longer what the screen is about.
+    services.firmwareFile.store.subscribe(({ status }, before) => {
+      if (status !== before.status) services.firmware.dismiss();
+    }),
     preferences.store.subscribe(({ theme, language }, before) => {
       if (theme !== before.theme) display.applyTheme(theme);
       if (language !== before.language) syncLanguage();
     }),
     foreground.watch((active) => (active ? syncLanguage() : controls.releaseAll())),
+    services.garage.reopenLast(foreground),
+    followCar(ports.car, { ...services, translator }),
     () => link.turnTo(null),
   );
-  services.garage.reopenLast();
 
   return { ...services, translator, device: ports, stop };
 }

@@ -1,7 +1,9 @@
 import { createStore } from "zustand/vanilla";
+import type { LinkSupervisor } from "../link/supervisor";
 import type { Cancel } from "../ports/cancel";
 import type { Files, OfferedFile } from "../ports/files";
 import { TimerScope, type Timers } from "../time/timers";
+import type { SavedUnits } from "../units/saved-units";
 import { checkImage, FILE_BYTE_LIMIT, type FirmwareImage } from "./check-image";
 import type { FileProblem } from "./image-structure";
 
@@ -31,8 +33,18 @@ export class FirmwareFile {
     private readonly timers: Timers,
   ) {}
 
-  followShared(): Cancel {
+  /** A file shared with no gateway connected is shown at once, and again when one connects. */
+  followShared(link: LinkSupervisor, units: SavedUnits): Cancel {
+    let awaitsGateway = false;
+    link.on("connection", (connection) =>
+      connection.on("ready", ({ kind }) => {
+        if (!awaitsGateway || kind !== "gateway") return;
+        awaitsGateway = false;
+        if (this.store.getState().status.phase !== "refused") this.store.setState({ unseen: true });
+      }),
+    );
     return this.files.watchShared((file) => {
+      awaitsGateway = !link.connection || units.find(link.unitId)?.kind !== "gateway";
       void this.offer(file);
       this.store.setState({ unseen: true });
     });

@@ -1,9 +1,12 @@
 import type { LinkSupervisor } from "../link/supervisor";
+import type { Cancel } from "../ports/cancel";
 import type { Clock } from "../ports/clock";
+import type { Foreground } from "../ports/foreground";
 import type { Preferences } from "../settings/preferences";
 import type { SavedUnits } from "./saved-units";
 import type { Scanner } from "./scanner";
 import { trackUnit } from "./track-unit";
+import type { Unit } from "./unit";
 
 interface GarageContext {
   link: LinkSupervisor;
@@ -27,11 +30,30 @@ export class Garage {
     });
   }
 
-  reopenLast(): void {
+  /** Connects only once the phone's screen shows the app: a car that starts it chooses for itself. */
+  reopenLast(foreground: Foreground): Cancel {
     const { link, units, preferences } = this.context;
-    const last = units.find(preferences.store.getState().lastUnitId);
-    if (last?.autoConnect) link.connect(last.id, "app");
-    else if (last) link.turnTo(last.id);
+    link.turnTo(units.find(preferences.store.getState().lastUnitId)?.id ?? null);
+
+    let opened = false;
+    const onForeground = (active: boolean): void => {
+      if (!active || opened) return;
+      opened = true;
+      const unit = units.find(link.unitId);
+      if (unit?.autoConnect) link.connect(unit.id, "app");
+    };
+    onForeground(foreground.isActive());
+    return foreground.watch(onForeground);
+  }
+
+  /** The present unit if it is a gateway, else the gateway that was connected last. */
+  lastGateway(): Unit | undefined {
+    const { link, units } = this.context;
+    const gateways = units.all.filter(({ kind }) => kind === "gateway");
+    return (
+      gateways.find(({ id }) => id === link.unitId) ??
+      gateways.sort((a, b) => b.lastConnectedAt - a.lastConnectedAt)[0]
+    );
   }
 
   open(unitId: string): void {

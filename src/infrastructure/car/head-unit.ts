@@ -1,0 +1,26 @@
+import { HybridAutoPlay, setIconFont } from "@iternio/react-native-auto-play";
+import { Platform } from "react-native";
+import { cancelAll } from "../../domain/ports/cancel";
+import type { CarDisplay, CarSession } from "../../domain/ports/car-display";
+import { buildTemplate } from "./car-templates";
+
+const session: CarSession = {
+  platform: Platform.OS === "ios" ? "carPlay" : "androidAuto",
+  async show(screen, place, listener) {
+    const { present, update } = buildTemplate(screen, place === "root", listener);
+    await present();
+    return update;
+  },
+  pop: () => HybridAutoPlay.popTemplate(false),
+};
+
+export const headUnit: CarDisplay = {
+  watch(listener) {
+    setIconFont("auxhand_icons");
+    return cancelAll(
+      // The library calls this at once if a car is connected already.
+      HybridAutoPlay.addListener("didConnect", () => listener(session)),
+      HybridAutoPlay.addListener("didDisconnect", () => listener(null)),
+    );
+  },
+};
