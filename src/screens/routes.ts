@@ -10,7 +10,7 @@ export type Routes = {
   ConnectionInformation: undefined;
   FirmwareUpdate: undefined;
   GatewayConfig: undefined;
-  SendFeedback: undefined;
+  SendFeedback: { withDetails: boolean };
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

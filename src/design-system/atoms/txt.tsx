@@ -9,6 +9,8 @@ interface TxtProps extends TextProps {
   tone?: ColourName;
   /** In place of the kind's own, where a layout has worked out what fits. */
   size?: number;
+  /** Keeps the kind's own line height at another size, so that its neighbours stay put. */
+  keepLine?: boolean;
 }
 
 export function typeStyle(
@@ -27,12 +29,21 @@ export function typeStyle(
   };
 }
 
-export function Txt({ kind = "body", tone = "ink", size, style, ...text }: TxtProps): ReactNode {
+export function Txt({
+  kind = "body",
+  tone = "ink",
+  size,
+  keepLine,
+  style,
+  ...text
+}: TxtProps): ReactNode {
   const { colours, textFactor } = useLook();
+  const type = typeStyle(kind, textFactor, size);
+  if (keepLine) type.lineHeight = typeStyle(kind, textFactor).lineHeight;
   return (
     <Text
       maxFontSizeMultiplier={TYPE[kind].growsTo ?? LARGEST_TEXT_SCALE}
-      style={[typeStyle(kind, textFactor, size), { color: colours[tone] }, style]}
+      style={[type, { color: colours[tone] }, style]}
       {...text}
     />
   );

@@ -12,6 +12,7 @@ import { RADIUS, SPACE } from "../tokens/measures";
 
 export const MOODS = {
   plain: { wash: "card", ink: "ink" },
+  good: { wash: "card", ink: "good" },
   caution: { wash: "cautionWash", ink: "caution" },
   danger: { wash: "dangerWash", ink: "danger" },
 } as const;

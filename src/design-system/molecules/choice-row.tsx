@@ -7,25 +7,54 @@ import { Touchable } from "../atoms/touchable";
 import { Txt } from "../atoms/txt";
 import { useIsCramped } from "../theme/frame";
 import { useLook } from "../theme/theme";
+import type { ColourName } from "../tokens/colours";
 import { RADIUS, SIZE, SPACE } from "../tokens/measures";
 
-interface ChoiceRowProps<Choice> {
+interface ChoicesProps<Choice> {
   title: string;
-  glyph?: GlyphKey;
   choices: readonly Choice[];
   chosen: Choice;
+  ground?: ColourName;
   labelOf?(choice: Choice): string;
   onChoose(choice: Choice): void;
 }
 
-export function ChoiceRow<Choice extends string | number>({
+export function Choices<Choice extends string | number>({
   title,
-  glyph,
   choices,
   chosen,
+  ground = "page",
   labelOf = String,
   onChoose,
-}: ChoiceRowProps<Choice>): ReactNode {
+}: ChoicesProps<Choice>): ReactNode {
+  const { colours } = useLook();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={title}
+      style={[styles.choices, { backgroundColor: colours[ground] }]}
+    >
+      {choices.map((choice) => (
+        <Touchable
+          key={choice}
+          role="radio"
+          aria-checked={choice === chosen}
+          onPress={() => onChoose(choice)}
+          style={[styles.choice, choice === chosen && { backgroundColor: colours.ink }]}
+        >
+          <Txt kind="label" size={13} tone={choice === chosen ? "onInk" : "muted"}>
+            {labelOf(choice)}
+          </Txt>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+export function ChoiceRow<Choice extends string | number>({
+  glyph,
+  ...choices
+}: ChoicesProps<Choice> & { glyph?: GlyphKey }): ReactNode {
   const { colours } = useLook();
   const cramped = useIsCramped();
   return (
@@ -33,28 +62,10 @@ export function ChoiceRow<Choice extends string | number>({
       <Line style={styles.name}>
         {glyph && !cramped && <GlyphChip glyph={glyph} />}
         <Txt kind="strong" style={styles.title}>
-          {title}
+          {choices.title}
         </Txt>
       </Line>
-      <View
-        role="radiogroup"
-        aria-label={title}
-        style={[styles.choices, { backgroundColor: colours.page }]}
-      >
-        {choices.map((choice) => (
-          <Touchable
-            key={choice}
-            role="radio"
-            aria-checked={choice === chosen}
-            onPress={() => onChoose(choice)}
-            style={[styles.choice, choice === chosen && { backgroundColor: colours.ink }]}
-          >
-            <Txt kind="label" size={13} tone={choice === chosen ? "onInk" : "muted"}>
-              {labelOf(choice)}
-            </Txt>
-          </Touchable>
-        ))}
-      </View>
+      <Choices {...choices} />
     </Line>
   );
 }

@@ -4,9 +4,24 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { useContentWidth } from "../molecules/page";
 import { SIZE, SPACE } from "../tokens/measures";
-import { Overlays, OverlaysContext } from "./overlays";
+import { Overlays, OverlaysContext, useOverlays } from "./overlays";
 import { Sheet } from "./sheet";
 import { ToastCard } from "./toast-card";
+
+function ToastStack(): ReactNode {
+  const overlays = useOverlays();
+  const { sheet, toasts } = useStore(overlays.store);
+  const lift = useStore(overlays.lowered) > 0 ? SPACE.gap : SIZE.action + SPACE.section;
+  const { top, bottom } = useSafeAreaInsets();
+  const place = sheet ? { top: top + SPACE.gap } : { bottom: bottom + lift };
+  return (
+    <View style={[styles.toasts, place, { width: useContentWidth() }]}>
+      {toasts.map((toast) => (
+        <ToastCard key={toast.id} {...toast} />
+      ))}
+    </View>
+  );
+}
 
 export function OverlayHost({
   closeLabel,
@@ -16,11 +31,7 @@ export function OverlayHost({
   children: ReactNode;
 }): ReactNode {
   const [overlays] = useState(() => new Overlays());
-  const { sheet, toasts } = useStore(overlays.store);
-  const { top, bottom } = useSafeAreaInsets();
-  const width = useContentWidth();
-  // Clear of the sheet if there is one, else of the page's main action.
-  const place = sheet ? { top: top + SPACE.gap } : { bottom: bottom + SIZE.action + SPACE.section };
+  const sheet = useStore(overlays.store, (state) => state.sheet);
 
   return (
     <OverlaysContext value={overlays}>
@@ -29,11 +40,7 @@ export function OverlayHost({
         {children}
       </View>
       {sheet && <Sheet key={sheet.label} {...sheet} closeLabel={closeLabel} />}
-      <View style={[styles.toasts, place, { width }]}>
-        {toasts.map((toast) => (
-          <ToastCard key={toast.id} {...toast} />
-        ))}
-      </View>
+      <ToastStack />
     </OverlaysContext>
   );
 }

@@ -23,6 +23,7 @@ export class Overlays {
   readonly store = createStore<{ sheet: SheetContent | null; toasts: readonly ShownToast[] }>(
     () => ({ sheet: null, toasts: [] }),
   );
+  readonly lowered = createStore(() => 0);
   private toastCount = 0;
 
   openSheet(label: string, content: ReactNode): void {
@@ -38,6 +39,12 @@ export class Overlays {
     this.store.setState({
       toasts: [...others, { ...toast, id: ++this.toastCount }].slice(-TOASTS_SHOWN),
     });
+  }
+
+  /** For a page with no actions to keep clear of. The function returned raises the toasts again. */
+  lowerToasts(): () => void {
+    this.lowered.setState((count) => count + 1);
+    return () => this.lowered.setState((count) => count - 1);
   }
 
   dismissToast(id: number): void {

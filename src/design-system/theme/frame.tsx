@@ -37,6 +37,6 @@ export function useFrame(): FrameSize {
   return use(FrameContext);
 }
 
-export function useIsCramped(): boolean {
-  return useFrame().width / useLook().textScale < ROOMY_WIDTH;
+export function useIsCramped(needed: number = ROOMY_WIDTH): boolean {
+  return useFrame().width / useLook().textScale < needed;
 }

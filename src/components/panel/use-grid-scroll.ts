@@ -1,0 +1,42 @@
+import { useCallback, useRef, useState } from "react";
+import type { ScrollViewProps } from "react-native";
+
+interface GridScroll {
+  scrollable: boolean;
+  /** A finger has settled on a tile: nothing may move under it. */
+  gripped: boolean;
+  onGrip(buttonId: string, gripped: boolean): void;
+  scroll: ScrollViewProps;
+}
+
+export function useGridScroll(): GridScroll {
+  // Until it is measured, a touch is treated as one that might become a scroll.
+  const [scrollable, setScrollable] = useState(true);
+  const [gripped, setGripped] = useState(false);
+  const grips = useRef(new Set<string>());
+  const heights = useRef<{ view?: number; content?: number }>({});
+
+  const onGrip = useCallback((buttonId: string, held: boolean) => {
+    if (held) grips.current.add(buttonId);
+    else grips.current.delete(buttonId);
+    setGripped(grips.current.size > 0);
+  }, []);
+
+  const measure = (part: "view" | "content", height: number): void => {
+    // A screen that is covered has no height, which says nothing about how it will come back.
+    if (height > 0) heights.current[part] = height;
+    const { view, content } = heights.current;
+    if (view && content) setScrollable(content > view + 1);
+  };
+
+  return {
+    scrollable,
+    gripped,
+    onGrip,
+    scroll: {
+      scrollEnabled: !gripped,
+      onLayout: ({ nativeEvent }) => measure("view", nativeEvent.layout.height),
+      onContentSizeChange: (_, height) => measure("content", height),
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { LookForm } from "../components/appearance/look-form";
+import { SubPage } from "../components/shared/sub-page";
+import { Placard } from "../design-system/molecules/placard";
+import { useApp } from "../hooks/app-context";
+import type { RouteProps } from "./routes";
+
+export function ButtonAppearance({ route }: RouteProps<"ButtonAppearance">): ReactNode {
+  const { t } = useTranslation();
+  const { panel } = useApp();
+  const button = useStore(panel.store, () => panel.find(route.params.buttonId));
+  if (button) return <LookForm button={button} />;
+  return (
+    <SubPage title={t("panel.editLook")}>
+      <Placard
+        glyph="view-grid-outline"
+        mood="caution"
+        title={t("appearance.gone")}
+        body={t("appearance.goneBody")}
+      />
+    </SubPage>
+  );
+}
