@@ -39,6 +39,8 @@ export class PhoneRadio {
     profile: "Android",
   }));
   readonly links = new Set<RadioLink>();
+  /** The unit reached last. */
+  readonly linked = createStore<SimulatedUnit | null>(() => null);
   interfere: Interference = (packet) => [packet];
 
   private readonly encrypted = new WeakSet<RadioLink>();
@@ -104,6 +106,7 @@ export class PhoneRadio {
         },
       });
       this.links.add(link);
+      this.linked.setState(unit, true);
       onLink(link);
     });
     return stop;

@@ -34,6 +34,7 @@ export class RadioLink {
   private readonly stopWatchingRange: Cancel;
   private state: "up" | "unit-gone" | "closed" = "up";
   private listener: ((packet: Uint8Array) => void) | null = null;
+  private lastEvent = 0;
   private cancelEvent: Cancel | null = null;
   private cancelSupervision: Cancel | null = null;
 
@@ -137,12 +138,13 @@ export class RadioLink {
     if (this.cancelEvent || !this.isPassing || this.toUnit.length + this.toPhone.length === 0)
       return;
     const { clock, profile } = this.surroundings;
-    const sinceLast = (clock.now() - this.openedAt) % profile.intervalMs;
-    // Rounding can leave "now" a hair short of the event that has just run.
-    const waitMs = profile.intervalMs - sinceLast;
-    this.cancelEvent = clock.setTimer(waitMs < 0.001 ? profile.intervalMs : waitMs, () =>
-      this.connectionEvent(),
-    );
+    const elapsed = clock.now() - this.openedAt;
+    // A real timer may fire early, which must not let the same event run twice.
+    const event = Math.max(this.lastEvent, Math.floor(elapsed / profile.intervalMs)) + 1;
+    this.cancelEvent = clock.setTimer(event * profile.intervalMs - elapsed, () => {
+      this.lastEvent = event;
+      this.connectionEvent();
+    });
   }
 
   private connectionEvent(): void {

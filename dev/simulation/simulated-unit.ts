@@ -22,7 +22,11 @@ export class SimulatedUnit implements SessionHost {
   readonly traffic = new EventEmitter<UnitTraffic>();
   readonly outputs: Outputs;
   readonly flash: Flash;
-  layout: UnitBody["layout"] = { bytes: new Uint8Array(), version: 0, crc: 0 };
+  readonly layoutFile = createStore<UnitBody["layout"]>(() => ({
+    bytes: new Uint8Array(),
+    version: 0,
+    crc: 0,
+  }));
 
   private readonly sessions = new Set<UnitSession>();
   private bootedAt: number;
@@ -51,6 +55,10 @@ export class SimulatedUnit implements SessionHost {
     return this.store.getState();
   }
 
+  get layout(): UnitBody["layout"] {
+    return this.layoutFile.getState();
+  }
+
   get isAdvertising(): boolean {
     const { inRange, phonesAllowed } = this.conditions;
     return (
@@ -76,12 +84,12 @@ export class SimulatedUnit implements SessionHost {
   loadLayout(file: string | Uint8Array): void {
     const bytes = typeof file === "string" ? new TextEncoder().encode(file) : file;
     const text = new TextDecoder().decode(bytes);
-    this.layout = {
+    this.outputs.rewire(wiringOf(text) ?? this.outputs.wires);
+    this.layoutFile.setState({
       bytes,
       version: versionOf(text) ?? this.layout.version + 1,
       crc: crc32(bytes) >>> 0,
-    };
-    this.outputs.rewire(wiringOf(text) ?? this.outputs.wires);
+    });
   }
 
   attach(phone: PhoneSide): UnitSession {
