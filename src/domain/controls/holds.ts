@@ -43,9 +43,12 @@ export class Holds {
     });
   }
 
-  /** Whether a held button has this one's channel or shares its interlock group. */
+  /** Whether a finger is on a button with this one's channel or in its interlock group. */
   blocks({ channel, interlockedWith }: PanelButton): boolean {
-    return [channel, ...(interlockedWith ?? [])].some((held) => this.byChannel.has(held));
+    return [channel, ...(interlockedWith ?? [])].some((other) => {
+      const hold = this.byChannel.get(other);
+      return hold !== undefined && hold.phase.name !== "timed";
+    });
   }
 
   press(button: PanelButton, touch: Touch): void {
@@ -112,6 +115,8 @@ export class Holds {
 
   private start(hold: Hold, until: () => number): number {
     const { button } = hold;
+    const nudged = this.byChannel.get(button.channel);
+    if (nudged) this.halt(nudged);
     this.byChannel.set(button.channel, hold);
     const seq = this.commands.send({
       button,

@@ -73,6 +73,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
         this.emit("status", status, table);
         if (this.phase !== "opening") return;
         this.phase = "ready";
+        this.silence.start();
         this.emit("ready", info);
       },
       onFailed: (detail) => this.lose(detail),
@@ -127,7 +128,6 @@ export class Connection extends EventEmitter<ConnectionEvents> {
       this.receivePacket(packet);
       this.scheduler.runDue();
     });
-    this.silence.start();
     this.picture.greet();
   }
 
