@@ -30,6 +30,7 @@ export class SimulatedUnit implements SessionHost {
 
   private readonly sessions = new Set<UnitSession>();
   private bootedAt: number;
+  private clockRate = 1;
   private cancelBoot: Cancel | undefined;
   private cancelBlink: Cancel | undefined;
 
@@ -42,7 +43,7 @@ export class SimulatedUnit implements SessionHost {
     this.flash = new Flash(this);
     this.outputs = new Outputs({
       up: () => this.up(),
-      at: (up, task) => clock.setTimer((up - this.up()) / this.conditions.clockRate, task),
+      at: (up, task) => clock.setTimer((up - this.up()) / this.clockRate, task),
       onChange: (ch, state, asker) => {
         for (const session of this.sessions)
           if (session !== asker) session.announce({ ch, ...state });
@@ -70,7 +71,13 @@ export class SimulatedUnit implements SessionHost {
   }
 
   up(): number {
-    return (this.clock.now() - this.bootedAt) * this.conditions.clockRate;
+    return (this.clock.now() - this.bootedAt) * this.clockRate;
+  }
+
+  /** 1.0001 runs 100 parts per million fast from now on. */
+  setClockRate(rate: number): void {
+    this.bootedAt = this.clock.now() - this.up() / rate;
+    this.clockRate = rate;
   }
 
   set(changes: Partial<UnitConditions>): void {

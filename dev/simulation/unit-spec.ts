@@ -29,8 +29,7 @@ export interface UnitConditions {
   scaleSilent: boolean;
   phonesAllowed: number;
   protocol: number;
-  /** 1.0001 runs 100 parts per million fast. */
-  clockRate: number;
+
   slotBytes: number;
   eraseMs: number;
   /** A new image crashes on its trial boot, so the old one comes back. */
@@ -48,7 +47,7 @@ export function healthyConditions(spec: UnitSpec): UnitConditions {
     scaleSilent: false,
     phonesAllowed: 1,
     protocol: 1,
-    clockRate: 1,
+
     slotBytes: 1024 * 1024,
     eraseMs: 900,
     newImageCrashes: false,
