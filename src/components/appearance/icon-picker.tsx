@@ -16,7 +16,7 @@ import { inkOn } from "../../presentation/ink";
 import { searchIcons } from "./search-icons";
 import { SheetTitle } from "./sheet-title";
 
-const NARROWEST_CELL = 84;
+const NARROWEST_CELL = 80;
 
 interface IconPickerProps {
   chosen: ButtonIcon;

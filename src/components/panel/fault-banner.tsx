@@ -2,10 +2,9 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { Callout } from "../../design-system/molecules/callout";
 import { useApp } from "../../hooks/app-context";
 import { faultMessage } from "./panel-messages";
-import { Pinned } from "./pinned";
+import { PinnedMessage } from "./pinned-message";
 
 /** While `frozen` it stays as it is, because a change would move the grid under a held finger. */
 export function FaultBanner({ frozen }: { frozen: boolean }): ReactNode {
@@ -18,11 +17,5 @@ export function FaultBanner({ frozen }: { frozen: boolean }): ReactNode {
   );
   const [shown, setShown] = useState(message);
   if (!frozen && shown !== message) setShown(message);
-  return (
-    shown && (
-      <Pinned side="above">
-        <Callout {...shown} />
-      </Pinned>
-    )
-  );
+  return shown && <PinnedMessage side="above" {...shown} />;
 }

@@ -8,6 +8,7 @@ const NARROWEST = { phone: 76, tablet: 112 } as const;
 const LARGE_TILE = 140;
 const SMALL_TILE = 96;
 const TALLEST = 168;
+const WIDEST_ON_TABLET = 240;
 /** A long word shrinks every label by up to two points before it costs a column. */
 const LABEL_SIZES = [15, 14, 13];
 const LARGE_LABEL_SIZES = [18, 17, 16, ...LABEL_SIZES];
@@ -26,13 +27,15 @@ export interface TileShape {
 
 interface GridRoom {
   width: number;
+  /** What the tiles may take without scrolling. */
+  height?: number;
   /** The layout's own. */
   columns: number;
   textScale: number;
   labels: readonly string[];
 }
 
-export function shapeTile(
+function shapeTile(
   width: number,
   labelEms: number,
   textScale: number,
@@ -63,16 +66,34 @@ export function shapeTile(
 }
 
 /** The layout's columns on a phone and more on a wider screen, less as many as the labels need. */
-export function planGrid({ width, columns: own, textScale, labels }: GridRoom): {
+export function planGrid({ width, height = 0, columns: own, textScale, labels }: GridRoom): {
   columns: number;
   shape: TileShape;
 } {
   const labelEms = Math.max(0, ...labels.map(twoLineEms).filter((ems) => ems <= WIDEST_LABEL_EMS));
-  const onPhone = width <= PHONE_WIDTH;
-  for (let columns = onPhone ? own : Math.ceil((own * width) / PHONE_WIDTH); ; columns--) {
-    const tileWidth = Math.floor((2 * (width - (columns - 1) * SPACE.gap)) / columns - 0.01) / 2;
-    const { fits, ...shape } = shapeTile(tileWidth, labelEms, textScale);
-    if (columns === 1 || (fits && tileWidth >= NARROWEST[columns > own ? "tablet" : "phone"]))
-      return { columns, shape };
-  }
+  // Half a point short, so that rounding can never push a row's last tile onto the next.
+  const shapeWith = (columns: number): ReturnType<typeof shapeTile> =>
+    shapeTile(
+      Math.floor((2 * (width - (columns - 1) * SPACE.gap)) / columns - 0.01) / 2,
+      labelEms,
+      textScale,
+    );
+  const isTooTight = (columns: number): boolean => {
+    const shape = shapeWith(columns);
+    return !shape.fits || shape.width < NARROWEST[columns > own ? "tablet" : "phone"];
+  };
+  // Room to spare makes tiles larger, rather than leave half a tablet empty.
+  const showsAll = (columns: number): boolean => {
+    const shape = shapeWith(columns);
+    const rows = Math.ceil(labels.length / columns);
+    return (
+      columns > own &&
+      shape.width <= WIDEST_ON_TABLET &&
+      rows * (shape.height + SPACE.gap) <= height
+    );
+  };
+
+  let columns = width <= PHONE_WIDTH ? own : Math.ceil((own * width) / PHONE_WIDTH);
+  while (columns > 1 && (isTooTight(columns) || showsAll(columns - 1))) columns--;
+  return { columns, shape: shapeWith(columns) };
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { Callout } from "../../design-system/molecules/callout";
 import { Footnote } from "../../design-system/molecules/footnote";
 import { useApp } from "../../hooks/app-context";
 import { useIsConnected, useUnitPart } from "../../hooks/selectors";
@@ -9,7 +8,7 @@ import { useAtPresent } from "../../hooks/use-at-present";
 import { ageWords } from "../../presentation/age-words";
 import { useLinkMessage } from "../link/use-link-message";
 import { fetchMessage } from "./panel-messages";
-import { Pinned } from "./pinned";
+import { PinnedMessage } from "./pinned-message";
 
 function OfflineNote(): ReactNode {
   const { t } = useTranslation();
@@ -18,11 +17,7 @@ function OfflineNote(): ReactNode {
   const age = useAtPresent((now) => ageWords(t, now - (heardAt ?? now), "seconds"));
   return (
     <>
-      {message && (
-        <Pinned side="below">
-          <Callout {...message} />
-        </Pinned>
-      )}
+      {message && <PinnedMessage side="below" {...message} />}
       <Footnote>{t("link.lastHeard", { age })}</Footnote>
     </>
   );
@@ -36,9 +31,11 @@ function OutdatedNote(): ReactNode {
   if (fetch.phase === "idle" || unitVersion === layout?.version) return null;
   const message = fetchMessage(t, fetch, () => layouts.refresh());
   return (
-    <Pinned side="below">
-      <Callout {...message} title={message.busy ? message.title : t("layout.outdated")} />
-    </Pinned>
+    <PinnedMessage
+      side="below"
+      {...message}
+      title={message.busy ? message.title : t("layout.outdated")}
+    />
   );
 }
 

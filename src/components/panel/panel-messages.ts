@@ -6,7 +6,14 @@ import type { ResolvedPanel } from "../../domain/layout/resolve-panel";
 import { layoutProblemWords } from "../../presentation/layout-words";
 import { faultOf } from "../../presentation/tile-view";
 
+const FAULTS_NAMED = 4;
 const LEFT_OUT_NAMED = 8;
+
+function firstLines(t: TFunction, lines: string[], count: number): string {
+  const more =
+    lines.length > count ? [t("layout.leftOutMore", { count: lines.length - count })] : [];
+  return [...lines.slice(0, count), ...more].join("\n");
+}
 
 /** Every fault the unit reports, also on a channel that no tile shows. */
 export function faultMessage(
@@ -30,22 +37,23 @@ export function faultMessage(
   if (!first) return null;
   const several = {
     title: t("panel.faultCount", { count: faults.length }),
-    body: faults.map(({ title }) => title).join("\n"),
+    body: firstLines(
+      t,
+      faults.map(({ title }) => title),
+      FAULTS_NAMED,
+    ),
   };
   return { glyph: "alert", mood: "danger", ...(faults.length > 1 ? several : first) };
 }
 
 export function leftOutMessage(t: TFunction, leftOut: ResolvedPanel["leftOut"]): Message {
-  const lines: string[] = leftOut
-    .slice(0, LEFT_OUT_NAMED)
-    .map(({ label, reason }) => t(`layout.reasons.${reason}`, { label }));
-  if (leftOut.length > lines.length)
-    lines.push(t("layout.leftOutMore", { count: leftOut.length - lines.length }));
+  const lines = leftOut.map(({ label, reason }) => t(`layout.reasons.${reason}`, { label }));
+
   return {
     glyph: "alert",
     mood: "caution",
     title: t("layout.leftOut", { count: leftOut.length }),
-    body: lines.join("\n"),
+    body: firstLines(t, lines, LEFT_OUT_NAMED),
   };
 }
 

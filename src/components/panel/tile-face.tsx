@@ -56,7 +56,8 @@ export function TileFace(props: TileFaceProps): ReactNode {
   const badge = editing ? "pencil" : badgeOf(view, button.type);
   const empty = emptyPaint(view, button.colour, colours);
   const coat = (paint: Paint): ReactNode => <Coat {...props} paint={paint} badge={badge} />;
-  const dims = button.type === "dimmer" && view.condition !== "offline";
+  const dims =
+    button.type === "dimmer" && !editing && !["offline", "caution"].includes(view.condition);
   return (
     <View style={[styles.tile, { width: shape.width, height: shape.height }]}>
       {coat(!dims && view.level > 0 ? filledPaint(button.colour) : empty)}

@@ -2,7 +2,7 @@ import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 import type { SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-export const DRIFT_DP = 10;
+const DRIFT_DP = 10;
 /** Never what ends a tap: resting takes the touch over long before. */
 const SLOWEST_TAP_MS = 10_000;
 

@@ -11,6 +11,9 @@ import { planGrid } from "./grid-plan";
 import { Tile } from "./tile";
 import type { TileSurroundings } from "./tile-behaviour";
 
+/** About what the system's bars, the title and the weight card take. */
+const HEIGHT_ABOVE_GRID = 250;
+
 interface TileGridProps
   extends Pick<TileSurroundings, "editing" | "scrollable" | "onEdit" | "onGrip"> {
   buttons: readonly PanelButton[];
@@ -28,14 +31,22 @@ export const TileGrid = memo(function TileGrid({
   const app = useApp();
   const overlays = useOverlays();
   const { textScale } = useLook();
+  const { height } = useFrame();
   const width = useContentWidth(true);
   const sliderWidth = useContentWidth();
   // A touch's position is given in the window, not in the frame.
   const screenWidth = useWindowDimensions().width;
 
   const plan = useMemo(
-    () => planGrid({ width, columns, textScale, labels: buttons.map(({ label }) => label) }),
-    [width, columns, textScale, buttons],
+    () =>
+      planGrid({
+        width,
+        height: height - HEIGHT_ABOVE_GRID * textScale,
+        columns,
+        textScale,
+        labels: buttons.map(({ label }) => label),
+      }),
+    [width, height, columns, textScale, buttons],
   );
   const surroundings = useMemo(
     () => ({ app, overlays, editing, scrollable, onEdit, onGrip, screenWidth, sliderWidth }),
@@ -43,7 +54,7 @@ export const TileGrid = memo(function TileGrid({
   );
 
   // The tiles in view are drawn first; the rest follow without holding up a touch.
-  const inView = plan.columns * Math.ceil(useFrame().height / plan.shape.height);
+  const inView = plan.columns * Math.ceil(height / plan.shape.height);
   const count = Math.max(
     inView,
     useDeferredValue(buttons.length, Math.min(inView, buttons.length)),

@@ -32,7 +32,7 @@ function roleOf(kind: PanelButton["type"] | "inert", { level }: TileView): ViewP
 
 export const Tile = memo(function Tile({ button, shape, surroundings }: TileProps): ReactNode {
   const { t } = useTranslation();
-  const { app, editing, scrollable, onEdit, onGrip } = surroundings;
+  const { app, editing, onEdit, onGrip } = surroundings;
   const view = useTileView(button);
   const resting = useSharedValue(false);
   const behaviour = useMemo(
@@ -64,7 +64,7 @@ export const Tile = memo(function Tile({ button, shape, surroundings }: TileProp
   };
 
   return (
-    <GestureDetector gesture={gesture} touchAction={scrollable ? "pan-y" : "none"}>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         testID={`tile-${button.id}`}
         accessible

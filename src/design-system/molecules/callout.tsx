@@ -41,7 +41,15 @@ export function MessageActions({
   );
 }
 
-export function Callout({ glyph, title, body, mood = "plain", busy, actions }: Message): ReactNode {
+export function Callout({
+  glyph,
+  title,
+  body,
+  mood = "plain",
+  busy,
+  actions,
+  opens,
+}: Message & { opens?: boolean }): ReactNode {
   const { colours } = useLook();
   const cramped = useIsCramped();
   const { wash, ink } = MOODS[mood];
@@ -64,6 +72,7 @@ export function Callout({ glyph, title, body, mood = "plain", busy, actions }: M
           </Txt>
           {body && <Txt>{body}</Txt>}
         </Rest>
+        {opens && <Glyph name="chevron-right" colour={colours[ink]} />}
       </Line>
       <MessageActions actions={actions} compact />
     </Surface>

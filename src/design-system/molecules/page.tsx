@@ -37,6 +37,7 @@ export function Page({
   ...titleBar
 }: PageProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  const narrowWidth = useContentWidth();
   const column = { width: useContentWidth(wide), alignSelf: "center" } as const;
   return (
     <View role="main" style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
@@ -53,7 +54,7 @@ export function Page({
       >
         {children}
       </Scroller>
-      <View style={column}>
+      <View style={[column, { width: narrowWidth }]}>
         {below}
         {actions && (
           <Line spread style={styles.actions}>

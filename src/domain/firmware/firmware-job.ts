@@ -29,7 +29,7 @@ export type JobStage =
   | { state: "verifying" | "rebooting" }
   | JobEnding;
 
-export type StartedJob = Omit<JobRecord, "commit"> & { bytesSent: number } & JobStage;
+type StartedJob = Omit<JobRecord, "commit"> & { bytesSent: number } & JobStage;
 export type FirmwareJob = { state: "idle" } | StartedJob;
 
 export function canCancel({ state }: Pick<FirmwareJob, "state">): boolean {

@@ -63,7 +63,7 @@ const SavedLayout = v.object({
   buttons: v.array(v.unknown()),
 });
 
-export type LayoutContent = Omit<Layout, "version" | "fetchedAt">;
+type LayoutContent = Omit<Layout, "version" | "fetchedAt">;
 type LayoutReading = { ok: true; content: LayoutContent } | { ok: false; problem: LayoutProblem };
 
 export function sizeProblem(size: number): LayoutProblem | null {

@@ -1,7 +1,7 @@
 import type { Cancel } from "./cancel";
 
 export const THEME_CHOICES = ["system", "light", "dark"] as const;
-export type ThemeChoice = (typeof THEME_CHOICES)[number];
+type ThemeChoice = (typeof THEME_CHOICES)[number];
 
 export interface Display {
   /** Makes the keyboard, pickers and system bars follow the app's theme. */

@@ -28,7 +28,7 @@ export const appearance: Translated<"appearance"> = {
   },
   iconAndChannel: "Icône et voie",
   icon: "Icône",
-  searchIcons: "Rechercher une icône",
+  searchIcons: "Rechercher",
   noIcons: "Aucune icône ne correspond. Essayez un autre mot.",
   chooseChannel: "Affecter à une voie",
   channel: "Voie {{channel}}",
