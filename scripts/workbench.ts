@@ -1,3 +1,3 @@
 import { runExpo } from "./expo-offline";
 
-process.exit(runExpo("dev", process.argv.slice(2)));
+runExpo("dev", process.argv.slice(2));
