@@ -62,6 +62,14 @@ export class Operator {
     await this.fingers.down(await pointIn(this.tile(buttonId)), finger);
   }
 
+  async swipe(buttonId: string, dy: number): Promise<void> {
+    const start = await pointIn(this.tile(buttonId));
+    // Sent together, so that a slow machine cannot turn the swipe into a rest.
+    await Promise.all([this.fingers.down(start), this.fingers.moveBy(0, dy / 4, 1)]);
+    await this.fingers.moveBy(0, (dy * 3) / 4);
+    await this.fingers.up();
+  }
+
   async longPress(buttonId: string): Promise<void> {
     await this.touch(buttonId);
     await this.page.getByRole("dialog").waitFor();
