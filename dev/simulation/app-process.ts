@@ -9,6 +9,7 @@ type Task = () => void;
 export class AppProcess extends EventEmitter<{
   write(packet: Uint8Array): void;
   connect(refreshServices: boolean): void;
+  discovered(): void;
 }> {
   readonly clock: Clock;
   readonly link: UnitLink;
@@ -44,14 +45,15 @@ export class AppProcess extends EventEmitter<{
       scan: (onSighting, onError) => this.listen((relay) => link.scan(relay, onError), onSighting),
       subscribeToState: (onPacket) =>
         this.listen((relay) => link.subscribeToState(relay), onPacket),
-      connect: (unitId, request) => {
+      connect: async (unitId, request) => {
         this.emit("connect", request.refreshServices);
-        return this.settle(
+        await this.settle(
           link.connect(unitId, {
             ...request,
             onLost: (error) => this.deliver(() => request.onLost(error)),
           }),
         );
+        this.emit("discovered");
       },
       disconnect: () => this.settle(link.disconnect()),
       writeCommand: (packet) => {

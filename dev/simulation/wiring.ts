@@ -1,4 +1,4 @@
-export type OutputKind = "toggle" | "dimmer" | "momentary";
+type OutputKind = "toggle" | "dimmer" | "momentary";
 
 export interface Wire {
   kind: OutputKind;
