@@ -5,6 +5,7 @@ import { scanMessage } from "../components/devices/scan-message";
 import { NearbyRow, SavedRow } from "../components/devices/unit-rows";
 import { useUnitActions } from "../components/devices/use-unit-actions";
 import { problemMessage } from "../components/link/problem-message";
+import { useFirstThenAll } from "../components/shared/use-first-then-all";
 import { ActionButton } from "../design-system/atoms/action-button";
 import { RoundButton } from "../design-system/atoms/round-button";
 import { Callout } from "../design-system/molecules/callout";
@@ -13,6 +14,8 @@ import { Placard } from "../design-system/molecules/placard";
 import { SectionLabel } from "../design-system/molecules/section-label";
 import { useApp } from "../hooks/app-context";
 import type { RouteProps } from "./routes";
+
+const ROWS_IN_VIEW = 12;
 
 export function DeviceList({ navigation }: RouteProps<"DeviceList">): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +28,10 @@ export function DeviceList({ navigation }: RouteProps<"DeviceList">): ReactNode 
     [open, navigation],
   );
 
-  const nearby = sightings.filter(({ id }) => !units.some((unit) => unit.id === id));
+  const nearby = useFirstThenAll(
+    sightings.filter(({ id }) => !units.some((unit) => unit.id === id)),
+    ROWS_IN_VIEW,
+  );
   const message = sightings.length === 0 ? scanMessage(t, status) : null;
 
   return (

@@ -8,7 +8,10 @@ import { ListRow } from "../../design-system/molecules/list-row";
 import { useLook } from "../../design-system/theme/theme";
 import type { ChannelFacts } from "../../domain/layout/describe-channels";
 import { useApp } from "../../hooks/app-context";
+import { useFirstThenAll } from "../shared/use-first-then-all";
 import { SheetTitle } from "./sheet-title";
+
+const ROWS_IN_VIEW = 18;
 
 export function channelWords(t: TFunction, { type, label, interlockedWith }: ChannelFacts): string {
   return [
@@ -29,7 +32,7 @@ export function ChannelPicker({
 }): ReactNode {
   const { t } = useTranslation();
   const { colours } = useLook();
-  const channels = useStore(useApp().panel.store, (panel) => panel.channels);
+  const channels = useFirstThenAll(useStore(useApp().panel.store).channels, ROWS_IN_VIEW);
   return (
     <>
       <SheetTitle>{t("appearance.chooseChannel")}</SheetTitle>

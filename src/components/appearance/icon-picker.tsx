@@ -13,9 +13,11 @@ import { SIZE, SPACE } from "../../design-system/tokens/measures";
 import type { ButtonIcon } from "../../domain/layout/icons";
 import { ICON_GLYPHS } from "../../presentation/icon-glyphs";
 import { inkOn } from "../../presentation/ink";
+import { useFirstThenAll } from "../shared/use-first-then-all";
 import { searchIcons } from "./search-icons";
 import { SheetTitle } from "./sheet-title";
 
+const GROUPS_IN_VIEW = 2;
 const NARROWEST_CELL = 80;
 
 interface IconPickerProps {
@@ -27,7 +29,7 @@ interface IconPickerProps {
 export function IconPicker({ chosen, colour, onChoose }: IconPickerProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const groups = searchIcons(t, useDeferredValue(query));
+  const groups = useFirstThenAll(searchIcons(t, useDeferredValue(query)), GROUPS_IN_VIEW);
   const columns = Math.max(
     1,
     Math.floor(useContentWidth() / (NARROWEST_CELL * useLook().textScale)),

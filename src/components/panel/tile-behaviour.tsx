@@ -4,7 +4,7 @@ import { shownOutput } from "../../domain/controls/channel-board";
 import type { PanelButton } from "../../domain/layout/resolve-panel";
 import { askQuestion } from "../shared/question-sheet";
 import { ButtonSheet } from "./button-sheet";
-import { Dimming } from "./dimming";
+import { Dimming, steppedLevel } from "./dimming";
 import { type DragStart, draggedLevel } from "./drag-level";
 import { reviewQuestion } from "./review-question";
 import type { TouchListener } from "./tile-gesture";
@@ -17,44 +17,40 @@ const REST_BEFORE_HOLD_MS = { scrollable: 120, fixed: 1 } as const;
 export interface TileSurroundings extends Pick<DragStart, "screenWidth" | "sliderWidth"> {
   app: Auxhand;
   overlays: Overlays;
-  editing: boolean;
-  scrollable: boolean;
+  isEditing(): boolean;
   onEdit(buttonId: string): void;
   /** A finger has settled on this button, or has left it. */
   onGrip(buttonId: string, gripped: boolean): void;
 }
 
-export interface TileBehaviour extends TouchListener {
-  restMs: number;
-  endsOutside: boolean;
-  /** A screen reader's double tap. */
+/** What touches do, and what a screen reader's double tap and swipes do. */
+interface Operation extends TouchListener {
   activate(): void;
+  adjust(direction: 1 | -1): void;
 }
 
-function inert(activate: () => void): TileBehaviour {
-  return {
-    restMs: LONG_PRESS_MS,
-    endsOutside: true,
-    activate,
-    onTap: activate,
-    onRest: activate,
-    onLift: () => {},
-  };
+export interface TileBehaviour extends Operation {
+  edit(): void;
+}
+
+export function restMsFor({ type }: PanelButton, scrollable: boolean): number {
+  return type === "momentary"
+    ? REST_BEFORE_HOLD_MS[scrollable ? "scrollable" : "fixed"]
+    : LONG_PRESS_MS;
 }
 
 function holdToRun(
   button: PanelButton,
-  { app, scrollable, onGrip }: TileSurroundings,
+  { app, onGrip }: TileSurroundings,
   isDown: () => boolean,
-): TileBehaviour {
+): Operation {
   const { controls, cues } = app;
   const cue = (sent: boolean): void => {
     if (sent) cues.switched(button, "on");
   };
   return {
-    restMs: REST_BEFORE_HOLD_MS[scrollable ? "scrollable" : "fixed"],
-    endsOutside: true,
     activate: () => cue(controls.pulse(button.id)),
+    adjust: () => {},
     onTap: (at) => cue(controls.nudge(button.id, Date.now() - at)),
     onRest: (at) => {
       cue(controls.press(button.id, { ageMs: Date.now() - at, isDown }));
@@ -67,7 +63,7 @@ function holdToRun(
   };
 }
 
-function latching(button: PanelButton, surroundings: TileSurroundings): TileBehaviour {
+function latching(button: PanelButton, surroundings: TileSurroundings): Operation {
   const { app, overlays, screenWidth, sliderWidth, onEdit, onGrip } = surroundings;
   let drag: { start: DragStart; dimming: Dimming } | null = null;
   const shownLevel = (): number => {
@@ -78,9 +74,8 @@ function latching(button: PanelButton, surroundings: TileSurroundings): TileBeha
     if (app.controls.toggle(button.id)) app.cues.switched(button, shownLevel() > 0 ? "on" : "off");
   };
   return {
-    restMs: LONG_PRESS_MS,
-    endsOutside: false,
     activate,
+    adjust: (direction) => app.controls.setLevel(button.id, steppedLevel(shownLevel(), direction)),
     onTap: activate,
     onRest: (_, x) => {
       drag = {
@@ -102,6 +97,7 @@ function latching(button: PanelButton, surroundings: TileSurroundings): TileBeha
     },
     onLift: () => {
       drag?.dimming.lift();
+      drag = null;
       onGrip(button.id, false);
     },
   };
@@ -112,14 +108,27 @@ export function tileBehaviour(
   surroundings: TileSurroundings,
   isDown: () => boolean,
 ): TileBehaviour {
-  const { app, overlays, editing, onEdit } = surroundings;
+  const { app, overlays, isEditing, onEdit } = surroundings;
   const { review } = button;
-  if (review)
-    return inert(() =>
-      askQuestion(overlays, reviewQuestion(app.translator.t, app.panel, button, review)),
-    );
-  if (editing) return inert(() => onEdit(button.id));
-  return button.type === "momentary"
-    ? holdToRun(button, surroundings, isDown)
-    : latching(button, surroundings);
+  const operation =
+    button.type === "momentary"
+      ? holdToRun(button, surroundings, isDown)
+      : latching(button, surroundings);
+  const edit = (): void => {
+    if (review) askQuestion(overlays, reviewQuestion(app.translator.t, app.panel, button, review));
+    else onEdit(button.id);
+  };
+  const unlessInert =
+    <Args extends unknown[]>(operate: (...args: Args) => void) =>
+    (...args: Args): void =>
+      review || isEditing() ? edit() : operate(...args);
+
+  return {
+    ...operation,
+    edit,
+    activate: unlessInert(operation.activate),
+    adjust: unlessInert(operation.adjust),
+    onTap: unlessInert(operation.onTap),
+    onRest: unlessInert(operation.onRest),
+  };
 }

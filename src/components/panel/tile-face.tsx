@@ -59,7 +59,13 @@ export function TileFace(props: TileFaceProps): ReactNode {
   const dims =
     button.type === "dimmer" && !editing && !["offline", "caution"].includes(view.condition);
   return (
-    <View style={[styles.tile, { width: shape.width, height: shape.height }]}>
+    <View
+      style={[
+        styles.tile,
+        (dims || view.condition === "offline") && styles.clipped,
+        { width: shape.width, height: shape.height },
+      ]}
+    >
       {coat(!dims && view.level > 0 ? filledPaint(button.colour) : empty)}
       {dims && (
         <RisingFill share={view.level / FULL_LEVEL} height={shape.height}>
@@ -72,8 +78,10 @@ export function TileFace(props: TileFaceProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { borderRadius: RADIUS.card, overflow: "hidden", pointerEvents: "none" },
-  coat: { flex: 1, gap: SPACE.hair },
+  tile: { pointerEvents: "none" },
+  // Clipping to round corners is costly, so only a moving fill and the hatching get it.
+  clipped: { borderRadius: RADIUS.card, overflow: "hidden" },
+  coat: { flex: 1, gap: SPACE.hair, borderRadius: RADIUS.card },
   head: {
     flex: 1,
     flexDirection: "row",

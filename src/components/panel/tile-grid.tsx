@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useDeferredValue, useMemo } from "react";
+import { memo, type ReactNode, useDeferredValue, useLayoutEffect, useMemo, useRef } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useContentWidth } from "../../design-system/molecules/page";
 import { useOverlays } from "../../design-system/overlay/overlays";
@@ -7,17 +7,20 @@ import { useLook } from "../../design-system/theme/theme";
 import { SPACE } from "../../design-system/tokens/measures";
 import type { PanelButton } from "../../domain/layout/resolve-panel";
 import { useApp } from "../../hooks/app-context";
+import { useFirstThenAll } from "../shared/use-first-then-all";
 import { planGrid } from "./grid-plan";
 import { Tile } from "./tile";
-import type { TileSurroundings } from "./tile-behaviour";
+import { restMsFor, type TileSurroundings } from "./tile-behaviour";
+import { EditingLook } from "./tile-body";
 
 /** About what the system's bars, the title and the weight card take. */
 const HEIGHT_ABOVE_GRID = 250;
 
-interface TileGridProps
-  extends Pick<TileSurroundings, "editing" | "scrollable" | "onEdit" | "onGrip"> {
+interface TileGridProps extends Pick<TileSurroundings, "onEdit" | "onGrip"> {
   buttons: readonly PanelButton[];
   columns: number;
+  editing: boolean;
+  scrollable: boolean;
 }
 
 export const TileGrid = memo(function TileGrid({
@@ -37,6 +40,23 @@ export const TileGrid = memo(function TileGrid({
   // A touch's position is given in the window, not in the frame.
   const screenWidth = useWindowDimensions().width;
 
+  const editingNow = useRef(editing);
+  useLayoutEffect(() => {
+    editingNow.current = editing;
+  });
+  const surroundings = useMemo(
+    () => ({
+      app,
+      overlays,
+      isEditing: () => editingNow.current,
+      onEdit,
+      onGrip,
+      screenWidth,
+      sliderWidth,
+    }),
+    [app, overlays, onEdit, onGrip, screenWidth, sliderWidth],
+  );
+
   const plan = useMemo(
     () =>
       planGrid({
@@ -48,24 +68,22 @@ export const TileGrid = memo(function TileGrid({
       }),
     [width, height, columns, textScale, buttons],
   );
-  const surroundings = useMemo(
-    () => ({ app, overlays, editing, scrollable, onEdit, onGrip, screenWidth, sliderWidth }),
-    [app, overlays, editing, scrollable, onEdit, onGrip, screenWidth, sliderWidth],
-  );
-
-  // The tiles in view are drawn first; the rest follow without holding up a touch.
-  const inView = plan.columns * Math.ceil(height / plan.shape.height);
-  const count = Math.max(
-    inView,
-    useDeferredValue(buttons.length, Math.min(inView, buttons.length)),
-  );
+  const shown = useFirstThenAll(buttons, plan.columns * Math.ceil(height / plan.shape.height));
 
   return (
-    <View style={styles.grid}>
-      {buttons.slice(0, count).map((button) => (
-        <Tile key={button.id} button={button} shape={plan.shape} surroundings={surroundings} />
-      ))}
-    </View>
+    <EditingLook value={useDeferredValue(editing)}>
+      <View style={styles.grid}>
+        {shown.map((button) => (
+          <Tile
+            key={button.id}
+            button={button}
+            shape={plan.shape}
+            restMs={restMsFor(button, scrollable)}
+            surroundings={surroundings}
+          />
+        ))}
+      </View>
+    </EditingLook>
   );
 });
 

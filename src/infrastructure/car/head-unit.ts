@@ -4,6 +4,10 @@ import { cancelAll } from "../../domain/ports/cancel";
 import type { CarDisplay, CarSession } from "../../domain/ports/car-display";
 import { buildTemplate } from "./car-templates";
 
+// At load, not at first use: this also brings the library in, whose background task Android
+// expects to be registered as soon as the bundle has run.
+setIconFont("auxhand_icons");
+
 const session: CarSession = {
   platform: Platform.OS === "ios" ? "carPlay" : "androidAuto",
   async show(screen, place, listener) {
@@ -16,7 +20,6 @@ const session: CarSession = {
 
 export const headUnit: CarDisplay = {
   watch(listener) {
-    setIconFont("auxhand_icons");
     return cancelAll(
       // The library calls this at once if a car is connected already.
       HybridAutoPlay.addListener("didConnect", () => listener(session)),
