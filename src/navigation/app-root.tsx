@@ -3,7 +3,6 @@ import { type ReactNode, useEffect, useState } from "react";
 import { I18nextProvider, useTranslation } from "react-i18next";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import type { Auxhand } from "../composition/start-app";
@@ -47,15 +46,13 @@ export function AppRoot({ starting, PageView, textFactor }: AppRootProps): React
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <KeyboardProvider preload={false}>
-          {app && (
-            <AppContext value={app}>
-              <I18nextProvider i18n={app.translator}>
-                <ThemedApp textFactor={textFactor} />
-              </I18nextProvider>
-            </AppContext>
-          )}
-        </KeyboardProvider>
+        {app && (
+          <AppContext value={app}>
+            <I18nextProvider i18n={app.translator}>
+              <ThemedApp textFactor={textFactor} />
+            </I18nextProvider>
+          </AppContext>
+        )}
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

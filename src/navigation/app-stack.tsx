@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { useOverlays } from "../design-system/overlay/overlays";
 import { useLook } from "../design-system/theme/theme";
 import { useApp } from "../hooks/app-context";
@@ -14,7 +14,7 @@ import { ControlPanel } from "../screens/control-panel";
 import { DeviceList } from "../screens/device-list";
 import { FirmwareUpdate } from "../screens/firmware-update";
 import { GatewayConfig } from "../screens/gateway-config";
-import type { Routes } from "../screens/routes";
+import type { RouteProps, Routes } from "../screens/routes";
 import { SendFeedback } from "../screens/send-feedback";
 import { Settings } from "../screens/settings";
 import { WeightDetail } from "../screens/weight-detail";
@@ -24,6 +24,11 @@ const Stack = createNativeStackNavigator<Routes>();
 
 /** On iOS a swipe from anywhere would go back, which on this app's screens is a dimming drag. */
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+/** At launch it may lie under the panel, whose first frame should not pay for it. */
+function DeferredDeviceList(props: RouteProps<"DeviceList">): ReactNode {
+  return useDeferredValue(true, props.navigation.isFocused()) && <DeviceList {...props} />;
+}
 
 export function AppStack(): ReactNode {
   const { link, units, device } = useApp();
@@ -58,7 +63,7 @@ export function AppStack(): ReactNode {
     >
       {/* With inline requires, `getComponent` loads a screen's code only when it is first opened. */}
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name="DeviceList" getComponent={() => DeviceList} />
+        <Stack.Screen name="DeviceList" component={DeferredDeviceList} />
         <Stack.Screen name="ControlPanel" getComponent={() => ControlPanel} />
         <Stack.Screen name="ButtonAppearance" getComponent={() => ButtonAppearance} />
         <Stack.Screen name="WeightDetail" getComponent={() => WeightDetail} />

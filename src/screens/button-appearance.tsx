@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 import { LookForm } from "../components/appearance/look-form";
 import { SubPage } from "../components/shared/sub-page";
@@ -11,7 +12,14 @@ export function ButtonAppearance({ route }: RouteProps<"ButtonAppearance">): Rea
   const { t } = useTranslation();
   const { panel } = useApp();
   const button = useStore(panel.store, () => panel.find(route.params.buttonId));
-  if (button) return <LookForm button={button} />;
+  if (button) {
+    // Here and not at the root: this is the only form, and the provider costs a tenth of a launch.
+    return (
+      <KeyboardProvider preload={false}>
+        <LookForm button={button} />
+      </KeyboardProvider>
+    );
+  }
   return (
     <SubPage title={t("panel.editLook")}>
       <Placard

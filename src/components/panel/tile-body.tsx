@@ -15,7 +15,8 @@ export const EditingLook = createContext(false);
 interface TileBodyProps {
   button: PanelButton;
   shape: TileShape;
-  behaviour: TileBehaviour;
+  /** Absent while the tile is only a picture. */
+  behaviour?: TileBehaviour;
 }
 
 function roleOf(kind: PanelButton["type"] | "inert", { level }: TileView): ViewProps {
@@ -41,9 +42,9 @@ export const TileBody = memo(function TileBody({
   const kind = editing || button.review ? "inert" : button.type;
 
   const onAction = ({ nativeEvent: { actionName } }: AccessibilityActionEvent): void => {
-    if (actionName === "activate") behaviour.activate();
-    else if (actionName === "editLook") behaviour.edit();
-    else behaviour.adjust(actionName === "increment" ? 1 : -1);
+    if (actionName === "activate") behaviour?.activate();
+    else if (actionName === "editLook") behaviour?.edit();
+    else behaviour?.adjust(actionName === "increment" ? 1 : -1);
   };
 
   return (
@@ -63,7 +64,7 @@ export const TileBody = memo(function TileBody({
       ]}
       onAccessibilityAction={onAction}
       // Without this, VoiceOver's double tap arrives as an ordinary touch.
-      onAccessibilityTap={behaviour.activate}
+      onAccessibilityTap={behaviour?.activate}
     >
       <TileFace button={button} view={view} shape={shape} editing={editing} />
     </View>

@@ -42,7 +42,7 @@ function Coat({
       <Txt kind="label" size={shape.labelSize} numberOfLines={2} style={{ color: paint.label }}>
         {button.label}
       </Txt>
-      <Txt kind="state" size={stateSize} keepLine numberOfLines={1} style={{ color: paint.state }}>
+      <Txt kind="state" size={stateSize} keepLine style={{ color: paint.state }}>
         {view.words}
       </Txt>
     </View>

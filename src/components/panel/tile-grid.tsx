@@ -1,17 +1,17 @@
 import { memo, type ReactNode, useDeferredValue, useLayoutEffect, useMemo, useRef } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useContentWidth } from "../../design-system/molecules/page";
 import { useOverlays } from "../../design-system/overlay/overlays";
 import { useFrame } from "../../design-system/theme/frame";
 import { useLook } from "../../design-system/theme/theme";
-import { SPACE } from "../../design-system/tokens/measures";
 import type { PanelButton } from "../../domain/layout/resolve-panel";
 import { useApp } from "../../hooks/app-context";
 import { useFirstThenAll } from "../shared/use-first-then-all";
 import { planGrid } from "./grid-plan";
 import { Tile } from "./tile";
 import { restMsFor, type TileSurroundings } from "./tile-behaviour";
-import { EditingLook } from "./tile-body";
+import { EditingLook, TileBody } from "./tile-body";
+import { TileRow } from "./tile-row";
 
 /** About what the system's bars, the title and the weight card take. */
 const HEIGHT_ABOVE_GRID = 250;
@@ -70,23 +70,30 @@ export const TileGrid = memo(function TileGrid({
   );
   const shown = useFirstThenAll(buttons, plan.columns * Math.ceil(height / plan.shape.height));
 
+  // At launch the link is not up yet, so the first frame need not wait for the gestures.
+  const touchable = useDeferredValue(true, app.link.connection !== null);
+
+  const tile = (button: PanelButton): ReactNode =>
+    touchable ? (
+      <Tile
+        key={button.id}
+        button={button}
+        shape={plan.shape}
+        restMs={restMsFor(button, scrollable)}
+        surroundings={surroundings}
+      />
+    ) : (
+      <TileBody key={button.id} button={button} shape={plan.shape} />
+    );
+  const rowStarts = [...shown.keys()].filter((index) => index % plan.columns === 0);
+
   return (
     <EditingLook value={useDeferredValue(editing)}>
-      <View style={styles.grid}>
-        {shown.map((button) => (
-          <Tile
-            key={button.id}
-            button={button}
-            shape={plan.shape}
-            restMs={restMsFor(button, scrollable)}
-            surroundings={surroundings}
-          />
-        ))}
-      </View>
+      {rowStarts.map((start) => (
+        <TileRow key={start} height={plan.shape.height}>
+          {shown.slice(start, start + plan.columns).map(tile)}
+        </TileRow>
+      ))}
     </EditingLook>
   );
-});
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.gap },
 });

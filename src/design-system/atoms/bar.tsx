@@ -1,34 +1,49 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useLook } from "../theme/theme";
 import { RADIUS } from "../tokens/measures";
 import { useEased } from "./use-eased";
 
-interface BarProps extends ViewProps {
+interface FillProps {
   /** From 0 to 1. */
   share: number;
   fill: string;
+  durationMs?: number;
+  children?: ReactNode;
+}
+
+function BarFill({ share, fill, durationMs, children }: FillProps): ReactNode {
+  const filled = useEased(share, durationMs);
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${(filled.get() - 1) * 100}%` }],
+  }));
+  return (
+    <Animated.View style={[styles.fill, { backgroundColor: fill }, slide]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+interface BarProps extends ViewProps, FillProps {
   track?: string;
   height: number;
-  durationMs?: number;
 }
 
 /** A track filled from the left. Its children ride on the fill. */
 export function Bar({
   share,
   fill,
-  track,
-  height,
   durationMs,
   children,
+  track,
+  height,
   ...view
 }: BarProps): ReactNode {
   const { colours } = useLook();
-  const filled = useEased(share, durationMs);
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: `${(filled.get() - 1) * 100}%` }],
-  }));
+  // An empty bar, as at launch, does not load the animation library.
+  const [used, setUsed] = useState(false);
+  if (share > 0 && !used) setUsed(true);
   return (
     <View
       style={[
@@ -41,9 +56,11 @@ export function Bar({
       ]}
       {...view}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: fill }, slide]}>
-        {children}
-      </Animated.View>
+      {used && (
+        <BarFill share={share} fill={fill} durationMs={durationMs}>
+          {children}
+        </BarFill>
+      )}
     </View>
   );
 }
