@@ -173,6 +173,15 @@ test.each([
   expect(job().state).toBe("idle");
 });
 
+test("an update whose commit was never stored is still found to be done", async () => {
+  await updateUntil(halfway);
+  rig.storage.failing = "writes";
+  await until(() => rig.van.lamps.getState().booting);
+  await relaunch(rig);
+  await rig.untilPhase("connected");
+  expect(job().state).toBe("done");
+});
+
 test("a file over 16 MiB is refused unread, and a shared file waits for a gateway", async () => {
   const { store } = rig.app.firmwareFile;
   rig.phone.set({

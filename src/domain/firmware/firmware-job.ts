@@ -42,7 +42,8 @@ export function isRunning(job: Pick<FirmwareJob, "state">): boolean {
 
 /** How a job ended, going by the image that the gateway says it runs. */
 export function judge({ imageHash, commit }: JobRecord, runningHash: string | null): JobEnding {
-  if (commit === "unsent") return { state: "failed", error: { kind: "interrupted" } };
+  // First, because the app may have died between sending the commit and storing that it had.
   if (runningHash === imageHash) return { state: "done" };
+  if (commit === "unsent") return { state: "failed", error: { kind: "interrupted" } };
   return { state: "failed", error: { kind: commit === "accepted" ? "reverted" : "not-installed" } };
 }

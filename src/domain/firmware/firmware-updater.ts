@@ -146,7 +146,7 @@ export class FirmwareUpdater {
 
   private follow(connection: Connection): void {
     const record = this.table.get(connection.unitId);
-    if (record && record.commit !== "unsent") {
+    if (record) {
       const endClaim = this.context.claims.take({ refreshServices: true });
       connection.on("ready", endClaim).on("closed", endClaim);
     }
