@@ -13,7 +13,7 @@ import {
 const COLUMNS = { fewest: 2, usual: 3, most: 6 } as const;
 
 const Trimmed = v.pipe(v.union([v.string(), v.number()]), v.transform(String), v.trim());
-const Keyword = v.pipe(Trimmed, v.toLowerCase());
+const Keyword = v.pipe(Trimmed, v.normalize("NFKC"), v.toLowerCase());
 /** Tools that build JSON from a table often quote their numbers and flags. */
 const Numeric = v.pipe(Trimmed, v.decimal(), v.transform(Number), v.finite());
 const Flag = v.union([
@@ -81,7 +81,7 @@ function readButton(
   const interlock = v.safeParse(SavedInterlock, saved.interlockGroup);
   const { id, ch: channel, type } = saved;
   const facts = {
-    label: saved.label.normalize("NFC").replace(/[\t\r\n]+/g, " ") || id || `#${index + 1}`,
+    label: saved.label.normalize("NFC").replace(/\s+/g, " ") || id || `#${index + 1}`,
     icon: saved.icon.replace(/[\s_]+/g, "-"),
     interlockGroup: interlock.success ? interlock.output : null,
   };

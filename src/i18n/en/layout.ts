@@ -28,7 +28,8 @@ export const layout = {
     damaged: "It arrived damaged.",
     empty: "The unit has no layout. Load one with the desktop software.",
     "not-utf8": "It is not UTF-8 text. Save it as UTF-8 in the desktop software.",
-    "not-json": "It is not valid JSON. Save it again with the desktop software.",
+    "not-json":
+      "It is not valid JSON. Look for a comment, a stray comma or a missing end, and save it again.",
     "no-buttons": "It has no “buttons” list. Save it again with the desktop software.",
     "too-large": "It is too large: {{found, number}} bytes, and the limit is {{limit, number}}.",
     "too-many-buttons":

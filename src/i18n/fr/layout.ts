@@ -30,7 +30,8 @@ export const layout: Translated<"layout"> = {
     damaged: "Elle est arrivée abîmée.",
     empty: "Le boîtier n’a pas de disposition. Chargez-en une avec le logiciel de bureau.",
     "not-utf8": "Le texte n’est pas en UTF-8. Enregistrez-la en UTF-8 dans le logiciel de bureau.",
-    "not-json": "Le JSON est incorrect. Enregistrez-la de nouveau avec le logiciel de bureau.",
+    "not-json":
+      "Le JSON est incorrect. Cherchez un commentaire, une virgule en trop ou une fin manquante, puis enregistrez de nouveau.",
     "no-buttons":
       "La liste «\u00a0buttons\u00a0» manque. Enregistrez-la de nouveau avec le logiciel de bureau.",
     "too-large":

@@ -50,6 +50,10 @@ test.each([
     "other letter case",
     saved({ ...button, type: "Dimmer", icon: "WORK_LIGHT", colour: "#ffaa22" }),
   ],
+  [
+    "full-width letters and a no-break space",
+    saved({ ...button, type: "ｄｉｍｍｅｒ", label: "Café\u00a0light" }),
+  ],
   ["a short colour", saved({ ...button, colour: "#fa2" })],
   [
     "quoted numbers and stray spaces",
