@@ -6,7 +6,7 @@ import type { FirmwareUpdater } from "../domain/firmware/firmware-updater";
 import type { Layouts } from "../domain/layout/layouts";
 import type { Panel } from "../domain/layout/panel";
 import type { LinkClaims } from "../domain/link/claims";
-import { isEngaged } from "../domain/link/link-status";
+
 import type { LinkSupervisor } from "../domain/link/supervisor";
 import { isCommandNotice, type Notices } from "../domain/notices";
 import { type Cancel, cancelAll } from "../domain/ports/cancel";
@@ -79,7 +79,9 @@ class CarVisit {
       () => cues.mute(false),
       app.claims.take(),
     );
-    if (!isEngaged(link.status)) this.connect();
+    // A unit that the user has open keeps its place, even while its link is down.
+    if (link.status.phase === "disconnected" || app.garage.lastGateway()?.id === link.unitId)
+      this.connect();
     sync();
   }
 

@@ -1,7 +1,7 @@
 import type { NavigationContainerRef } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useOverlays } from "../design-system/overlay/overlays";
-import type { Notice } from "../domain/notices";
+import { isCommandNotice, type Notice } from "../domain/notices";
 import { cancelAll } from "../domain/ports/cancel";
 import { useApp } from "../hooks/app-context";
 import { noticeWords } from "../presentation/notice-words";
@@ -24,8 +24,9 @@ export function useAppEvents(navigation: NavigationContainerRef<Routes>): void {
       firmwareFile.markSeen();
       navigation.navigate("FirmwareUpdate");
     };
-    // Either may have come before there was a screen to show it.
-    toast(notices.store.getState());
+    // Either may have come before there was a screen. A command then was the car's, which told of it.
+    const { latest } = notices.store.getState();
+    if (latest && !isCommandNotice(latest)) toast({ latest });
     showFile(firmwareFile.store.getState());
     return cancelAll(notices.store.subscribe(toast), firmwareFile.store.subscribe(showFile));
   }, [notices, firmwareFile, translator, overlays, navigation]);

@@ -10,13 +10,15 @@ import type { RouteProps } from "./routes";
 
 export function ButtonAppearance({ route }: RouteProps<"ButtonAppearance">): ReactNode {
   const { t } = useTranslation();
-  const { panel } = useApp();
+  const { panel, link } = useApp();
+  // The car can switch units meanwhile, and a draft must not land on another vehicle's button.
+  const unitId = useStore(link.store, (snapshot) => snapshot.unitId);
   const button = useStore(panel.store, () => panel.find(route.params.buttonId));
   if (button) {
     // Here and not at the root: this is the only form, and the provider costs a tenth of a launch.
     return (
       <KeyboardProvider preload={false}>
-        <LookForm button={button} />
+        <LookForm key={unitId} button={button} />
       </KeyboardProvider>
     );
   }
