@@ -7,9 +7,10 @@ export interface Point {
 
 /** A point inside an element, as shares of its width and height. */
 export async function pointIn(target: Locator, across = 0.5, down = 0.5): Promise<Point> {
-  await target.scrollIntoViewIfNeeded();
-  const box = await target.boundingBox();
-  if (!box) throw new Error(`${target} is not on screen`);
+  const box = await target.evaluate((element) => {
+    element.scrollIntoView({ block: "nearest" });
+    return element.getBoundingClientRect();
+  });
   return { x: box.x + box.width * across, y: box.y + box.height * down };
 }
 

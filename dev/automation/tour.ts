@@ -50,7 +50,7 @@ async function workThePanel(app: Operator, look: Look): Promise<void> {
     workbench.fault(1, "overcurrent");
     workbench.weigh(1800, 2000, 3500);
   });
-  await app.text(t("panel.faults.overcurrent.meaning")).waitFor();
+  await app.text(t("panel.faults.overcurrent.name")).waitFor();
   await app.tile("side-light").click();
   await page.getByTestId("toast").waitFor();
   await look("fault");
@@ -58,7 +58,7 @@ async function workThePanel(app: Operator, look: Look): Promise<void> {
     .getByTestId("toast")
     .evaluateAll((toasts) => toasts[0]?.querySelector("button")?.click());
   await page.evaluate(() => workbench.fault(1, "none"));
-  await app.text(t("panel.faults.overcurrent.meaning")).waitFor({ state: "hidden" });
+  await app.text(t("panel.faults.overcurrent.name")).waitFor({ state: "hidden" });
 
   await page.getByTestId("weight-card").click();
   await app.text(t("weight.front")).waitFor();

@@ -1,7 +1,11 @@
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ActionButton } from "../../src/design-system/atoms/action-button";
+import { Rest } from "../../src/design-system/atoms/line";
+import { Surface } from "../../src/design-system/atoms/surface";
+import { Txt } from "../../src/design-system/atoms/txt";
 import { TextField } from "../../src/design-system/molecules/text-field";
+import { RADIUS, SPACE } from "../../src/design-system/tokens/measures";
 
 export function BenchButton({ label, onPress }: { label: string; onPress(): void }): ReactNode {
   return (
@@ -29,14 +33,31 @@ export function NumberField({ label, value, onChange }: NumberFieldProps): React
   // What was typed stays until something else changes the value.
   const text = typed && (typed.value ?? 0) === (value ?? 0) ? typed.text : String(value ?? "");
   return (
-    <TextField
-      kind="value"
-      label={label}
-      note={label}
-      placeholder="none"
-      inputMode="decimal"
-      value={text}
-      onChangeText={type}
-    />
+    <Surface style={styles.field}>
+      <Rest>
+        <Txt kind="strong">{label}</Txt>
+      </Rest>
+      <Rest>
+        <TextField
+          kind="value"
+          ground="page"
+          label={label}
+          placeholder="none"
+          inputMode="decimal"
+          value={text}
+          onChangeText={type}
+        />
+      </Rest>
+    </Surface>
   );
 }
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: "row",
+    alignItems: "center",
+    padding: SPACE.hair,
+    paddingLeft: SPACE.inset,
+    borderRadius: RADIUS.control,
+  },
+});

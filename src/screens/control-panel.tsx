@@ -91,7 +91,7 @@ export function ControlPanel({ navigation }: RouteProps<"ControlPanel">): ReactN
       {hasTiles ? (
         <TileGrid
           buttons={buttons}
-          columns={layout.columns}
+          layout={layout}
           editing={editing}
           scrollable={scrollable}
           onEdit={onEdit}

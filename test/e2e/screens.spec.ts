@@ -155,6 +155,27 @@ test("feedback has link details only if the user adds them, and never claims to 
   await expect(page.getByRole("main")).not.toContainText(/\bsent\b/i);
 });
 
+test("a file that starts the app is checked, and comes back once a gateway is connected", async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(
+    (bytes) => {
+      Object.defineProperty(globalThis, "workbench", {
+        set: ({ phone }) => phone.share("shared.bin", Uint8Array.from(bytes)),
+      });
+    },
+    [...SAMPLE_FILES["small-2.4.1.bin"]()],
+  );
+  await page.reload();
+  await expect(page.getByRole("listitem")).toContainText(["Waiting for a gateway", "File checked"]);
+  await app.back();
+  await app.scan();
+  await app.row("Motorhome").click();
+  await expect(app.text("Motorhome · G1-002954")).toBeVisible();
+  await expect(app.button("Update")).toBeEnabled();
+});
+
 test("a whole update survives leaving its screen, and switching units asks first", async ({
   app,
   page,

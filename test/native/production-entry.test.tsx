@@ -45,7 +45,7 @@ test("scan, connect, see the unit's buttons and switch one", async () => {
 
   const detector = screen
     .UNSAFE_getAllByType(GestureDetector)
-    .find(({ props }) => props.children.props.testID === "tile-beacon");
+    .find((each) => each.findAllByProps({ testID: "tile-beacon" }).length > 0);
   const tap = detector.props.gesture
     .toGestureArray()
     .find(({ handlerName }) => handlerName === "TapGestureHandler");

@@ -1,6 +1,6 @@
+import { twoLineEms } from "../../design-system/theme/text-width";
 import { SPACE } from "../../design-system/tokens/measures";
 import { TYPE } from "../../design-system/tokens/type";
-import { twoLineEms } from "./label-width";
 
 /** Up to here a grid keeps the layout's own columns. */
 const PHONE_WIDTH = 460;

@@ -47,6 +47,7 @@ function holdToRun(
   const { controls, cues } = app;
   const cue = (sent: boolean): void => {
     if (sent) cues.switched(button, "on");
+    else cues.feel("failure");
   };
   return {
     activate: () => cue(controls.pulse(button.id)),
@@ -72,6 +73,7 @@ function latching(button: PanelButton, surroundings: TileSurroundings): Operatio
   };
   const activate = (): void => {
     if (app.controls.toggle(button.id)) app.cues.switched(button, shownLevel() > 0 ? "on" : "off");
+    else app.cues.feel("failure");
   };
   return {
     activate,

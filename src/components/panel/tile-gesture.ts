@@ -16,23 +16,31 @@ export interface TouchListener {
   onLift(): void;
 }
 
+export type FingerState = "up" | "down" | "resting";
+
 interface TouchRules {
   restMs: number;
   endsOutside: boolean;
-  /** Written on the UI thread: true from the rest to the lift. */
-  resting: SharedValue<boolean>;
+  /** Written on the UI thread. */
+  finger: SharedValue<FingerState>;
 }
 
 export function tileGesture(
-  { restMs, endsOutside, resting }: TouchRules,
+  { restMs, endsOutside, finger }: TouchRules,
   { onTap, onRest, onDrag, onLift }: TouchListener,
 ): ComposedGesture {
   const rest = Gesture.Pan()
     .activateAfterLongPress(restMs)
+    .failOffsetX([-DRIFT_DP, DRIFT_DP])
+    .failOffsetY([-DRIFT_DP, DRIFT_DP])
     .shouldCancelWhenOutside(endsOutside)
+    .onBegin(() => {
+      "worklet";
+      finger.set("down");
+    })
     .onStart(({ absoluteX }) => {
       "worklet";
-      resting.set(true);
+      finger.set("resting");
       scheduleOnRN(onRest, Date.now(), absoluteX);
     })
     .onUpdate(({ translationX }) => {
@@ -41,9 +49,9 @@ export function tileGesture(
     })
     .onFinalize(() => {
       "worklet";
-      if (!resting.get()) return;
-      resting.set(false);
-      scheduleOnRN(onLift);
+      const rested = finger.get() === "resting";
+      finger.set("up");
+      if (rested) scheduleOnRN(onLift);
     });
 
   const tap = Gesture.Tap()

@@ -4,6 +4,7 @@ import { useContentWidth } from "../../design-system/molecules/page";
 import { useOverlays } from "../../design-system/overlay/overlays";
 import { useFrame } from "../../design-system/theme/frame";
 import { useLook } from "../../design-system/theme/theme";
+import type { Layout } from "../../domain/layout/layout";
 import type { PanelButton } from "../../domain/layout/resolve-panel";
 import { useApp } from "../../hooks/app-context";
 import { useFirstThenAll } from "../shared/use-first-then-all";
@@ -13,19 +14,19 @@ import { restMsFor, type TileSurroundings } from "./tile-behaviour";
 import { EditingLook, TileBody } from "./tile-body";
 import { TileRow } from "./tile-row";
 
-/** About what the system's bars, the title and the weight card take. */
-const HEIGHT_ABOVE_GRID = 250;
+/** About what the system's bars and the title take, without and with the weight card. */
+const HEIGHT_ABOVE_GRID = { plain: 140, weighed: 250 } as const;
 
 interface TileGridProps extends Pick<TileSurroundings, "onEdit" | "onGrip"> {
   buttons: readonly PanelButton[];
-  columns: number;
+  layout: Pick<Layout, "columns" | "weigh">;
   editing: boolean;
   scrollable: boolean;
 }
 
 export const TileGrid = memo(function TileGrid({
   buttons,
-  columns,
+  layout: { columns, weigh },
   editing,
   scrollable,
   onEdit,
@@ -61,12 +62,12 @@ export const TileGrid = memo(function TileGrid({
     () =>
       planGrid({
         width,
-        height: height - HEIGHT_ABOVE_GRID * textScale,
+        height: height - HEIGHT_ABOVE_GRID[weigh ? "weighed" : "plain"] * textScale,
         columns,
         textScale,
         labels: buttons.map(({ label }) => label),
       }),
-    [width, height, columns, textScale, buttons],
+    [width, height, columns, weigh, textScale, buttons],
   );
   const shown = useFirstThenAll(buttons, plan.columns * Math.ceil(height / plan.shape.height));
 

@@ -1,12 +1,13 @@
 import { memo, type ReactNode, useEffect, useMemo } from "react";
-import { View } from "react-native";
+
 import { GestureDetector } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { ALPHA } from "../../design-system/tokens/measures";
 import type { PanelButton } from "../../domain/layout/resolve-panel";
 import type { TileShape } from "./grid-plan";
 import { type TileSurroundings, tileBehaviour } from "./tile-behaviour";
 import { TileBody } from "./tile-body";
-import { tileGesture } from "./tile-gesture";
+import { type FingerState, tileGesture } from "./tile-gesture";
 
 interface TileProps {
   button: PanelButton;
@@ -23,15 +24,18 @@ export const Tile = memo(function Tile({
   surroundings,
 }: TileProps): ReactNode {
   const { app, onGrip } = surroundings;
-  const resting = useSharedValue(false);
+  const finger = useSharedValue<FingerState>("up");
+  const pressed = useAnimatedStyle(() => ({
+    opacity: finger.get() === "down" ? ALPHA.pressed : 1,
+  }));
   const behaviour = useMemo(
-    () => tileBehaviour(button, surroundings, () => resting.get()),
-    [button, surroundings, resting],
+    () => tileBehaviour(button, surroundings, () => finger.get() === "resting"),
+    [button, surroundings, finger],
   );
   const endsOutside = button.type === "momentary";
   const gesture = useMemo(
-    () => tileGesture({ restMs, endsOutside, resting }, behaviour),
-    [restMs, endsOutside, resting, behaviour],
+    () => tileGesture({ restMs, endsOutside, finger }, behaviour),
+    [restMs, endsOutside, finger, behaviour],
   );
 
   useEffect(
@@ -44,9 +48,9 @@ export const Tile = memo(function Tile({
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View>
+      <Animated.View style={pressed}>
         <TileBody button={button} shape={shape} behaviour={behaviour} />
-      </View>
+      </Animated.View>
     </GestureDetector>
   );
 });

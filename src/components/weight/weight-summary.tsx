@@ -27,6 +27,14 @@ export function WeightSummary({ reading, size }: WeightSummaryProps): ReactNode 
   const view = reading && weightView(t, reading, live);
   const ink = live && view ? "ink" : "muted";
   const hero = size === "hero";
+  // The large bar has room to show how much of the load is too much.
+  const excess = hero &&
+    reading &&
+    view?.over && {
+      share: reading.maxKg / reading.totalKg,
+      fill: colours[ink],
+      track: colours.danger,
+    };
 
   const total = (
     <Figure
@@ -51,10 +59,10 @@ export function WeightSummary({ reading, size }: WeightSummaryProps): ReactNode 
         {!hero && total}
       </Line>
       <Bar
-        testID="weight-bar"
         share={view?.share ?? 0}
         fill={colours[view?.tone ?? "muted"]}
         height={hero ? 28 : 12}
+        {...excess}
       />
     </Surface>
   );
