@@ -29,7 +29,7 @@ const starting = startApp({
   car: headUnit,
   clipboard: deviceClipboard,
   clock: systemClock,
-  display: createDeviceDisplay(),
+  display: createDeviceDisplay(hasCarPlayScenes),
   files: deviceFiles,
   foreground: hasCarPlayScenes ? createSceneForeground() : appForeground,
   haptics: deviceHaptics,

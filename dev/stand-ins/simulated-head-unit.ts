@@ -53,9 +53,7 @@ export class SimulatedHeadUnit implements CarDisplay {
   }
 
   back(): void {
-    if (this.stack.length < 2) return;
-    if (this.store.getState().platform === "carPlay") this.replace(this.stack.slice(0, -1));
-    else this.stack.at(-1)?.listener.onBack();
+    if (this.stack.length > 1) this.stack.at(-1)?.listener.onBack();
   }
 
   watch(listener: (session: CarSession | null) => void): Cancel {

@@ -31,7 +31,7 @@ export function ControlPanel({ navigation }: RouteProps<"ControlPanel">): ReactN
   const status = useLinkStatus();
   const name = useUnitName();
   const frame = useFrame();
-  const { scrollable, gripped, onGrip, scroll } = useGridScroll();
+  const { scrollable, gripped, coasting, onGrip, scroll } = useGridScroll();
   const [editing, setEditing] = useState(false);
   const hasTiles = layout !== null && buttons.length > 0;
 
@@ -94,6 +94,7 @@ export function ControlPanel({ navigation }: RouteProps<"ControlPanel">): ReactN
           layout={layout}
           editing={editing}
           scrollable={scrollable}
+          coasting={coasting}
           onEdit={onEdit}
           onGrip={onGrip}
         />

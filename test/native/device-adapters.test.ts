@@ -42,7 +42,7 @@ describe("sound (acceptance check 12)", () => {
     expect(player.play).not.toHaveBeenCalled();
     expect(audio.setAudioModeAsync).toHaveBeenCalledWith({
       interruptionMode: "mixWithOthers",
-      playsInSilentMode: false,
+      playsInSilentMode: Platform.OS === "android",
       allowsRecording: false,
       allowsBackgroundRecording: false,
       shouldPlayInBackground: false,
@@ -115,11 +115,12 @@ test("a failure has a haptic of its own", () => {
   expect(haptics.notificationAsync.mock.calls).toEqual([["error"]]);
 });
 
-test("each claim on the screen is let go by itself, and the theme reaches the system", () => {
+test("each claim on the screen is let go by itself, and the theme reaches the system unless CarPlay is built in", () => {
   keepAwake.activateKeepAwakeAsync.mockResolvedValue();
   keepAwake.deactivateKeepAwake.mockResolvedValue();
   const setScheme = jest.spyOn(Appearance, "setColorScheme");
-  const display = createDeviceDisplay();
+  createDeviceDisplay(true).applyTheme("light");
+  const display = createDeviceDisplay(false);
   display.keepAwake();
   display.keepAwake()();
   display.applyTheme("dark");
@@ -130,6 +131,16 @@ test("each claim on the screen is let go by itself, and the theme reaches the sy
     [second],
     [["dark"], ["unspecified"]],
   ]);
+});
+
+test("a release of the screen that failed is made good before the next claim", async () => {
+  keepAwake.activateKeepAwakeAsync.mockResolvedValue();
+  keepAwake.deactivateKeepAwake.mockResolvedValue().mockRejectedValueOnce(new Error("No activity"));
+  const display = createDeviceDisplay(false);
+  display.keepAwake()();
+  await settled();
+  display.keepAwake();
+  expect(keepAwake.deactivateKeepAwake.mock.calls).toEqual([["auxhand-1"], ["auxhand-1"]]);
 });
 
 test("Bluetooth settings open directly on Android, and through the app's page on iOS", () => {

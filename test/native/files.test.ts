@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { clearSharedPayloads, getSharedPayloads } from "expo-sharing";
-import { Linking, Platform } from "react-native";
+import { AppState, Linking, Platform } from "react-native";
 import { deviceFiles } from "../../src/infrastructure/device/device-files";
 
 jest.mock("expo-document-picker");
@@ -51,6 +51,13 @@ test("a file opened with the app arrives once, cold or running, and other links 
     ["cold.bin", 1, [7]],
     ["warm.bin", 2, [8, 9]],
   ]);
+});
+
+test("a file that comes with a new activity and no event arrives too, once", async () => {
+  const { files } = await watch(null);
+  Linking.getInitialURL.mockResolvedValue(arrive("1000012", [3]));
+  for (const _ of [1, 2]) await AppState.addEventListener.mock.calls.at(-1)[1]("active");
+  expect(await Promise.all(files.map(contents))).toEqual([["", 1, [3]]]);
 });
 
 test("a file whose address Linking never hears is found in Android's payload or iOS's Inbox", async () => {

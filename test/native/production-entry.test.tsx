@@ -71,10 +71,18 @@ test("with a screen reader a toggle switches, a dimmer adjusts, and a momentary 
   await pass(400);
   expect([output(2).on, output(3).lvl, output(9).on]).toEqual([false, 20, true]);
   expect(
-    screen.getByRole("slider", { name: "Cargo light, 20 %", value: { now: 20 } }),
+    screen.getByRole("adjustable", { name: "Cargo light, 20 %", value: { now: 20 } }),
   ).toBeTruthy();
   await pass(110);
   expect(output(9).on).toBe(false);
+});
+
+test("tiles take no touch while the grid coasts after a fling", () => {
+  const grid = screen.getByTestId("grid");
+  fireEvent(grid, "momentumScrollBegin");
+  expect(grid).toHaveStyle({ pointerEvents: "none" });
+  fireEvent(grid, "momentumScrollEnd");
+  expect(grid).toHaveStyle({ pointerEvents: "auto" });
 });
 
 test("Edit look is an action on every tile", async () => {
@@ -126,11 +134,7 @@ describe("through the car library", () => {
   });
 
   test("going back returns to the grid, from where the list opens again", async () => {
-    await press(
-      Platform.OS === "ios"
-        ? { onPress: () => headUnit.stack.pop().onPopped() }
-        : top().headerActions[0],
-    );
+    await press(top().headerActions.find(({ type }) => type === "back"));
     await press(top().buttons.at(-1));
     expect(entry("Cargo lock")).toBeDefined();
   });

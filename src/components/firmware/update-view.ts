@@ -37,6 +37,7 @@ export function gatewayStep(t: TFunction, unit: Unit | undefined, connected: boo
 }
 
 export function fileStep(t: TFunction, file: FileStatus): Step {
+  const name = ("name" in file && file.name) || t("firmware.unnamed");
   switch (file.phase) {
     case "none":
       return {
@@ -48,15 +49,15 @@ export function fileStep(t: TFunction, file: FileStatus): Step {
       return {
         mark: "running",
         title: t("firmware.steps.checking", { percent: file.percent }),
-        detail: file.name,
+        detail: name,
       };
     case "refused":
-      return { mark: "failed", title: t("firmware.steps.refused"), detail: file.name ?? undefined };
+      return { mark: "failed", title: t("firmware.steps.refused"), detail: name };
     case "ready":
       return {
         mark: "passed",
         title: t("firmware.steps.checked"),
-        detail: t("firmware.size", { name: file.name, size: kilobytes(file.image.bytes.length) }),
+        detail: t("firmware.size", { name, size: kilobytes(file.image.bytes.length) }),
       };
   }
 }

@@ -95,6 +95,7 @@ export function ButtonSheet({ button, dimming, onEdit }: ButtonSheetProps): Reac
         <>
           <LevelSlider
             label={button.label}
+            stepLabels={{ increment: t("panel.increment"), decrement: t("panel.decrement") }}
             percent={level}
             fill={button.colour}
             ink={inkOn(button.colour)}

@@ -1,4 +1,4 @@
-import { createContext, memo, type ReactNode, use } from "react";
+import { createContext, memo, type ReactNode, use, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { type AccessibilityActionEvent, View, type ViewProps } from "react-native";
 import type { PanelButton } from "../../domain/layout/resolve-panel";
@@ -12,6 +12,13 @@ import { useTileView } from "./use-tile-view";
 /** Whether tiles look editable. What they do is decided at the touch, and does not wait for this. */
 export const EditingLook = createContext(false);
 
+const ACTIONS = {
+  inert: ["activate"],
+  toggle: ["activate", "editLook"],
+  momentary: ["activate", "editLook"],
+  dimmer: ["activate", "increment", "decrement", "editLook"],
+} as const;
+
 interface TileBodyProps {
   button: PanelButton;
   shape: TileShape;
@@ -22,8 +29,9 @@ interface TileBodyProps {
 function roleOf(kind: PanelButton["type"] | "inert", { level }: TileView): ViewProps {
   if (kind === "toggle") return { role: "switch", "aria-checked": level > 0 };
   if (kind !== "dimmer") return { role: "button" };
+  // Not `role`: iOS makes a view adjustable only under this name.
   return {
-    role: "slider",
+    accessibilityRole: "adjustable",
     "aria-valuemin": 0,
     "aria-valuemax": FULL_LEVEL,
     "aria-valuenow": level,
@@ -41,6 +49,10 @@ export const TileBody = memo(function TileBody({
   const editing = use(EditingLook);
   const kind = editing || button.review ? "inert" : button.type;
 
+  const actions = useMemo(
+    () => ACTIONS[kind].map((name) => ({ name, label: t(`panel.${name}`) })),
+    [kind, t],
+  );
   const onAction = ({ nativeEvent: { actionName } }: AccessibilityActionEvent): void => {
     if (actionName === "activate") behaviour?.activate();
     else if (actionName === "editLook") behaviour?.edit();
@@ -57,11 +69,7 @@ export const TileBody = memo(function TileBody({
       aria-busy={view.condition === "pending"}
       {...roleOf(kind, view)}
       accessibilityHint={kind === "momentary" ? t("panel.hints.momentary") : undefined}
-      accessibilityActions={[
-        { name: "activate" },
-        ...(kind === "dimmer" ? [{ name: "increment" }, { name: "decrement" }] : []),
-        ...(kind === "inert" ? [] : [{ name: "editLook", label: t("panel.editLook") }]),
-      ]}
+      accessibilityActions={actions}
       onAccessibilityAction={onAction}
       // Without this, VoiceOver's double tap arrives as an ordinary touch.
       onAccessibilityTap={behaviour?.activate}

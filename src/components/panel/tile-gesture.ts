@@ -3,8 +3,10 @@ import type { SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 const DRIFT_DP = 10;
-/** Never what ends a tap: resting takes the touch over long before. */
-const SLOWEST_TAP_MS = 10_000;
+/** Only resting may start the pan. Left alone, iOS also starts it at a distance of exactly 10. */
+const OUT_OF_REACH_DP = 10_000;
+/** A touch that outlasts its rest by this much has lost the pan, and must not end as a tap. */
+const TAP_GRACE_MS = 100;
 
 /** Times are `Date.now()` on the UI thread, so a busy JS thread can tell how old a touch is. */
 export interface TouchListener {
@@ -31,6 +33,7 @@ export function tileGesture(
 ): ComposedGesture {
   const rest = Gesture.Pan()
     .activateAfterLongPress(restMs)
+    .minDistance(OUT_OF_REACH_DP)
     .failOffsetX([-DRIFT_DP, DRIFT_DP])
     .failOffsetY([-DRIFT_DP, DRIFT_DP])
     .shouldCancelWhenOutside(endsOutside)
@@ -55,7 +58,7 @@ export function tileGesture(
     });
 
   const tap = Gesture.Tap()
-    .maxDuration(SLOWEST_TAP_MS)
+    .maxDuration(restMs + TAP_GRACE_MS)
     .maxDistance(DRIFT_DP)
     .onEnd((_, completed) => {
       "worklet";

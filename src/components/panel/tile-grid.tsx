@@ -1,9 +1,10 @@
 import { memo, type ReactNode, useDeferredValue, useLayoutEffect, useMemo, useRef } from "react";
-import { useWindowDimensions } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useContentWidth } from "../../design-system/molecules/page";
 import { useOverlays } from "../../design-system/overlay/overlays";
 import { useFrame } from "../../design-system/theme/frame";
 import { useLook } from "../../design-system/theme/theme";
+import { SPACE } from "../../design-system/tokens/measures";
 import type { Layout } from "../../domain/layout/layout";
 import type { PanelButton } from "../../domain/layout/resolve-panel";
 import { useApp } from "../../hooks/app-context";
@@ -22,6 +23,7 @@ interface TileGridProps extends Pick<TileSurroundings, "onEdit" | "onGrip"> {
   layout: Pick<Layout, "columns" | "weigh">;
   editing: boolean;
   scrollable: boolean;
+  coasting: boolean;
 }
 
 export const TileGrid = memo(function TileGrid({
@@ -29,6 +31,7 @@ export const TileGrid = memo(function TileGrid({
   layout: { columns, weigh },
   editing,
   scrollable,
+  coasting,
   onEdit,
   onGrip,
 }: TileGridProps): ReactNode {
@@ -90,11 +93,17 @@ export const TileGrid = memo(function TileGrid({
 
   return (
     <EditingLook value={useDeferredValue(editing)}>
-      {rowStarts.map((start) => (
-        <TileRow key={start} height={plan.shape.height}>
-          {shown.slice(start, start + plan.columns).map(tile)}
-        </TileRow>
-      ))}
+      <View
+        testID="grid"
+        collapsable={false}
+        style={{ gap: SPACE.gap, pointerEvents: coasting ? "none" : "auto" }}
+      >
+        {rowStarts.map((start) => (
+          <TileRow key={start} height={plan.shape.height}>
+            {shown.slice(start, start + plan.columns).map(tile)}
+          </TileRow>
+        ))}
+      </View>
     </EditingLook>
   );
 });

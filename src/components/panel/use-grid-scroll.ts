@@ -5,6 +5,8 @@ interface GridScroll {
   scrollable: boolean;
   /** A finger has settled on a tile: nothing may move under it. */
   gripped: boolean;
+  /** The grid is still moving from a fling, so a touch is meant to stop it and not to switch. */
+  coasting: boolean;
   onGrip(buttonId: string, gripped: boolean): void;
   scroll: ScrollViewProps;
 }
@@ -13,6 +15,8 @@ export function useGridScroll(): GridScroll {
   // Until it is measured, a touch is treated as one that might become a scroll.
   const [scrollable, setScrollable] = useState(true);
   const [gripped, setGripped] = useState(false);
+  const [coasting, setCoasting] = useState(false);
+  const halt = (): void => setCoasting(false);
   const grips = useRef(new Set<string>());
   const heights = useRef<{ view?: number; content?: number }>({});
 
@@ -32,8 +36,14 @@ export function useGridScroll(): GridScroll {
   return {
     scrollable,
     gripped,
+    coasting,
     onGrip,
     scroll: {
+      onMomentumScrollBegin: () => setCoasting(true),
+      onMomentumScrollEnd: halt,
+      // A fling that a finger stops may never report its end.
+      onScrollEndDrag: halt,
+      onTouchEnd: halt,
       scrollEnabled: !gripped,
       onLayout: ({ nativeEvent }) => measure("view", nativeEvent.layout.height),
       onContentSizeChange: (_, height) => measure("content", height),

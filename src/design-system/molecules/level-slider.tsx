@@ -5,10 +5,9 @@ import { Bar } from "../atoms/bar";
 import { useLook } from "../theme/theme";
 import { DURATION_MS, RADIUS, SIZE, SPACE } from "../tokens/measures";
 
-const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
-
 interface LevelSliderProps {
   label: string;
+  stepLabels: Record<"increment" | "decrement", string>;
   percent: number;
   fill: string;
   ink: string;
@@ -22,6 +21,7 @@ interface LevelSliderProps {
 
 export function LevelSlider({
   label,
+  stepLabels,
   percent,
   fill,
   ink,
@@ -48,13 +48,16 @@ export function LevelSlider({
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-disabled={disabled}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
-        accessibilityActions={ADJUST_ACTIONS}
+        accessibilityActions={Object.entries(stepLabels).map(([name, words]) => ({
+          name,
+          label: words,
+        }))}
         onAccessibilityAction={({ nativeEvent }) =>
           onStep(nativeEvent.actionName === "increment" ? 1 : -1)
         }

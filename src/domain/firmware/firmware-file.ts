@@ -13,7 +13,7 @@ const WORK_PER_TURN_MS = 24;
 export type FileStatus =
   | { phase: "none" }
   | { phase: "checking"; name: string; percent: number }
-  | { phase: "refused"; name: string | null; problem: FileProblem }
+  | { phase: "refused"; name: string; problem: FileProblem }
   | { phase: "ready"; name: string; image: FirmwareImage };
 
 interface FileSnapshot {
@@ -59,7 +59,7 @@ export class FirmwareFile {
       const file = await this.files.pick();
       if (file) await this.offer(file);
     } catch {
-      this.store.setState({ status: { phase: "refused", name: null, problem: "unreadable" } });
+      this.store.setState({ status: { phase: "refused", name: "", problem: "unreadable" } });
     }
   }
 

@@ -1,6 +1,7 @@
 import type { Cancel } from "./cancel";
 
 export interface OfferedFile {
+  /** Empty when the file's provider does not say. */
   name: string;
   /** Null when the file's provider does not say. */
   size: number | null;

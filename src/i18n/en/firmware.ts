@@ -3,6 +3,7 @@ export const firmware = {
   current: "Current",
   offered: "Offered",
   choose: "Choose file",
+  unnamed: "Unnamed file",
   update: "Update",
   tryAgain: "Try again",
   updating: "Updating…",

@@ -5,6 +5,7 @@ export const firmware: Translated<"firmware"> = {
   current: "Actuelle",
   offered: "Proposée",
   choose: "Choisir un fichier",
+  unnamed: "Fichier sans nom",
   update: "Mettre à jour",
   tryAgain: "Réessayer",
   updating: "Mise à jour…",

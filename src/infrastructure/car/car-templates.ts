@@ -36,16 +36,20 @@ function headerOf(
   isRoot: boolean,
   { onPress, onBack }: CarScreenListener,
 ): HeaderActions<unknown> {
+  const back = { type: "back", onPress: onBack } as const;
   const button =
     tool &&
     ({ type: "image", image: imageOf(tool.icon), onPress: () => onPress(tool.press) } as const);
   return {
     android: {
-      startHeaderAction: isRoot ? { type: "appIcon" } : { type: "back", onPress: onBack },
+      startHeaderAction: isRoot ? { type: "appIcon" } : back,
       endHeaderActions: button && [button],
     },
-    // CarPlay adds its own back button, and pops the screen itself.
-    ios: { trailingNavigationBarButtons: button && [button] },
+    // With CarPlay's own back button, the library never says that the screen has gone.
+    ios: {
+      backButton: isRoot ? undefined : back,
+      trailingNavigationBarButtons: button && [button],
+    },
   };
 }
 

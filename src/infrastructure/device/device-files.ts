@@ -2,7 +2,9 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { clearSharedPayloads, getSharedPayloads } from "expo-sharing";
 import { Linking, Platform } from "react-native";
+import { cancelAll } from "../../domain/ports/cancel";
 import type { Files, OfferedFile } from "../../domain/ports/files";
+import { appForeground } from "./app-foreground";
 
 function sizeOf(file: File): number | null {
   try {
@@ -13,7 +15,12 @@ function sizeOf(file: File): number | null {
   }
 }
 
-function offer(file: File, name: string = file.name): OfferedFile {
+/** A content:// address often ends in a row number, which is no name. */
+function nameOf(file: File): string {
+  return /[^/:]+\.[a-z]\w*$/i.exec(file.name)?.[0] ?? "";
+}
+
+function offer(file: File, name: string = nameOf(file)): OfferedFile {
   // `bytes`, because `open` throws on some content:// addresses.
   return { name, size: sizeOf(file), read: async () => file.bytes() };
 }
@@ -59,8 +66,18 @@ export const deviceFiles: Files = {
           listener({ name: Paths.basename(url), size: null, read: () => Promise.reject(error) });
       }
     };
-    void Linking.getInitialURL().then(receive);
-    const subscription = Linking.addEventListener("url", ({ url }) => receive(url));
-    return () => subscription.remove();
+    // An Android activity that starts while the app is still running brings its file without an event.
+    let launchUrl: string | null = null;
+    const lookAtLaunch = async (): Promise<void> => {
+      const url = await Linking.getInitialURL();
+      receive(url === launchUrl ? null : url);
+      launchUrl = url;
+    };
+    void lookAtLaunch();
+    const opened = Linking.addEventListener("url", ({ url }) => receive(url));
+    return cancelAll(
+      () => opened.remove(),
+      appForeground.watch((active) => active && lookAtLaunch()),
+    );
   },
 };

@@ -1,4 +1,5 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { Platform } from "react-native";
 import offClick from "../../../assets/sounds/off.wav";
 import onClick from "../../../assets/sounds/on.wav";
 import type { Sound, SoundCue } from "../../domain/ports/cues";
@@ -32,7 +33,8 @@ export class MixingSound implements Sound {
     // Every field is given, because Android takes a missing one as leave to pause the music.
     await setAudioModeAsync({
       interruptionMode: "mixWithOthers",
-      playsInSilentMode: false,
+      // An iPhone's silent switch covers clicks; Android's ringer mode does not govern media.
+      playsInSilentMode: Platform.OS === "android",
       allowsRecording: false,
       allowsBackgroundRecording: false,
       shouldPlayInBackground: false,
