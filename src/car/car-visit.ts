@@ -8,15 +8,19 @@ import type { Panel } from "../domain/layout/panel";
 import type { LinkClaims } from "../domain/link/claims";
 
 import type { LinkSupervisor } from "../domain/link/supervisor";
-import { isCommandNotice, type Notices } from "../domain/notices";
+import { type CommandNotice, isCommandNotice, type Notices } from "../domain/notices";
 import { type Cancel, cancelAll } from "../domain/ports/cancel";
 import type { CarDisplay, CarScreen, CarSession } from "../domain/ports/car-display";
+import { TimerScope, type Timers } from "../domain/time/timers";
 import type { Garage } from "../domain/units/garage";
 import type { SavedUnits } from "../domain/units/saved-units";
 import { type CarIntent, intentOf } from "./car-intent";
 import { carScreens } from "./car-screens";
 import type { CarPlace, CarState } from "./car-state";
 import { ScreenStack } from "./screen-stack";
+
+/** How long a notice stays, and more than a command takes to fail even with timers stopped. */
+const NOTICE_MS = 7000;
 
 interface CarContext {
   claims: LinkClaims;
@@ -28,6 +32,7 @@ interface CarContext {
   link: LinkSupervisor;
   notices: Notices;
   panel: Panel;
+  scheduler: Timers;
   translator: i18n;
   units: SavedUnits;
 }
@@ -44,6 +49,8 @@ export function followCar(display: CarDisplay, app: CarContext): Cancel {
 /** The app's side of one connection to a car: what it shows, and what its presses do. */
 class CarVisit {
   readonly end: Cancel;
+  private readonly timers: TimerScope;
+  private commandedAt = Number.NEGATIVE_INFINITY;
   private readonly place = createStore<CarPlace>(() => ({
     atHome: false,
     openList: null,
@@ -55,6 +62,7 @@ class CarVisit {
     private readonly app: CarContext,
   ) {
     const { link, notices, translator, cues } = app;
+    this.timers = new TimerScope(app.scheduler);
     const stack = new ScreenStack(session, {
       wanted: () => carScreens(translator.t, this.state()),
       onPress: (press) => this.press(press),
@@ -70,10 +78,13 @@ class CarVisit {
     translator.on("languageChanged", sync);
     this.end = cancelAll(
       ...[this.place, ...sources.map(({ store }) => store)].map((store) => store.subscribe(sync)),
-      notices.store.subscribe(({ latest: notice }) => {
-        if (notice && isCommandNotice(notice) && !this.place.getState().atHome)
-          this.place.setState({ alert: { kind: "notice", notice } });
+      notices.store.subscribe(
+        ({ latest }) => latest && isCommandNotice(latest) && this.tell(latest),
+      ),
+      app.panel.store.subscribe(({ buttons }, before) => {
+        if (buttons.length !== before.buttons.length) this.place.setState({ openList: null });
       }),
+      () => this.timers.dispose(),
       () => translator.off("languageChanged", sync),
       () => stack.close(),
       () => cues.mute(false),
@@ -122,7 +133,20 @@ class CarVisit {
     else this.carryOut(intent);
   }
 
+  /** Only of the driver's own presses, never in place of a question, and not for long. */
+  private tell(notice: CommandNotice): void {
+    const { atHome, alert: open } = this.place.getState();
+    if (atHome || open?.kind === "question" || this.timers.now() - this.commandedAt > NOTICE_MS)
+      return;
+    const alert = { kind: "notice", notice } as const;
+    this.place.setState({ alert });
+    this.timers.after(NOTICE_MS, () => {
+      if (this.place.getState().alert === alert) this.place.setState({ alert: null });
+    });
+  }
+
   private carryOut({ button, level }: CarIntent): void {
+    this.commandedAt = this.timers.now();
     if (button.type === "momentary") this.app.controls.pulse(button.id);
     else this.app.controls.setLevel(button.id, level);
   }

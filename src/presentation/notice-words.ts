@@ -1,11 +1,16 @@
 import type { TFunction } from "i18next";
 import type { Notice } from "../domain/notices";
+import type { Fault } from "../domain/protocol/channel";
 import { layoutChangeWords, layoutProblemWords } from "./layout-words";
 
 interface NoticeWords {
   title: string;
   detail: string;
   failure?: boolean;
+}
+
+export function faultMeaning(t: TFunction, fault: Exclude<Fault, "none">): string {
+  return `${t(`panel.faults.${fault}.name`)}. ${t(`panel.faults.${fault}.meaning`)}`;
 }
 
 export function noticeWords(t: TFunction, notice: Notice): NoticeWords {
@@ -19,10 +24,7 @@ export function noticeWords(t: TFunction, notice: Notice): NoticeWords {
       return failure(t("panel.noResponse"), notice.labels.join(", "));
     case "refused": {
       const { label, fault } = notice;
-      const reason =
-        fault === "none"
-          ? t("panel.refusedPlainly")
-          : `${t(`panel.faults.${fault}.name`)}. ${t(`panel.faults.${fault}.meaning`)}`;
+      const reason = fault === "none" ? t("panel.refusedPlainly") : faultMeaning(t, fault);
       return failure(t("panel.refused", { label }), reason);
     }
     case "rejected":

@@ -41,6 +41,7 @@ for (const [platform, inGrid, perList] of [
           workbench.loadLayout(JSON.stringify({ ...layout, buttons: layout.buttons.slice(0, 4) })),
         crane,
       );
+      await cell(page, "PTO").waitFor();
       await cell(page, "As a list").click();
       await app.tile("pto").click();
       await expect(cell(page, "PTO")).toHaveAccessibleName("PTO On");

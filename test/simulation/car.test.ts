@@ -105,7 +105,7 @@ describe.each([
     await operate("Cargo lock");
     revise(rig, (_, button) => Object.assign(button("cargo-lock"), { ch: 30 }));
     await rig.untilLayout();
-    expect(rig.car.top.kind).toBe("list");
+    expect(rig.car.top.kind).toBe("grid");
   });
 
   test("an unanswered press says No response, and no click sounds while the car is there", async () => {
@@ -122,6 +122,16 @@ describe.each([
     ]);
     rig.car.plugIn(null);
     expect([rig.phone.state.mixingSession, rig.app.claims.all]).toEqual([true, []]);
+  });
+
+  test("a failed press on the phone stays on the phone, and the car's own notice goes by itself", async () => {
+    rig.van.set({ ignoreCommands: true });
+    await plugIn();
+    rig.app.controls.toggle("heater");
+    await rig.clock.advance(3100);
+    await press("Beacon");
+    await rig.clock.until(() => rig.car.top.kind === "alert");
+    expect(await rig.clock.until(() => rig.car.top.kind === "grid")).toBe(7000);
   });
 
   test("a link that drops again and again never uses up the templates", async () => {
