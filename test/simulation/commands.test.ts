@@ -225,6 +225,16 @@ test("a dimmer's tap switches between off and its last level", async () => {
   ]);
 });
 
+test("a dimmer that was slid down to off comes back at the level the slide began at", async () => {
+  for (const level of [75, 30, 2, 0]) {
+    rig.app.controls.setLevel("cargo-light", level, 75);
+    await rig.clock.advance(200);
+  }
+  rig.app.controls.toggle("cargo-light");
+  await rig.clock.advance(200);
+  expect(says(rig, "cargo-light")).toBe("75 %");
+});
+
 test("clicks are off by default, and then follow the setting and each button's soundOn", () => {
   const { cues, preferences } = rig.app;
   cues.switched({ soundOn: true }, "on");

@@ -144,6 +144,10 @@ describe("overrides", () => {
       revise(rig, (_, button) => Object.assign(button("side-light"), change));
       await rig.untilLayout();
       expect([says(rig, "beacon"), rig.app.controls.toggle("beacon")]).toEqual(["Check", false]);
+      const shown = rig.app.panel.find("beacon");
+      revise(rig, (_, button) => Object.assign(button("side-light"), { label: "Tipper" }));
+      await rig.untilLayout();
+      expect(await rig.app.panel.keep(shown)).toBe(false);
       await rig.app.panel.keep(rig.app.panel.find("beacon"));
       rig.app.controls.toggle("beacon");
       await rig.clock.advance(100);

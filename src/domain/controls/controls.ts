@@ -13,6 +13,7 @@ import { Holds, type Touch } from "./holds";
 interface Live {
   commands: Commands;
   holds: Holds;
+  slidOffFrom: Map<number, number>;
 }
 
 const LATCHING: readonly ChannelType[] = ["toggle", "dimmer"];
@@ -45,10 +46,21 @@ export class Controls {
     );
   }
 
-  /** 0 is off. A toggle takes any other level as on. */
-  setLevel(buttonId: string, level: number): boolean {
+  /** The level that the button shows; 0 while it is off. */
+  levelOf(buttonId: string): number {
+    const button = this.panel.find(buttonId);
+    const output = button && shownOutput(this.board.entry(button.channel));
+    return output?.on ? output.level : 0;
+  }
+
+  /**
+   * 0 is off, and a toggle takes any other level as on. A slide gives the level it began at:
+   * if it ends at 0, the unit remembers only the faint last step on the way down.
+   */
+  setLevel(buttonId: string, level: number, slidFrom = 0): boolean {
     const whole = Math.min(FULL_LEVEL, Math.max(0, Math.round(level) || 0));
     return this.act(buttonId, LATCHING, (button, live) => {
+      live.slidOffFrom.set(button.channel, whole === 0 ? slidFrom : 0);
       if (button.type === "dimmer") live.commands.send({ button, level: whole });
       else this.switchOutput(button, live, whole > 0);
     });
@@ -74,8 +86,11 @@ export class Controls {
     this.live?.holds.releaseAll();
   }
 
-  private switchOutput(button: PanelButton, { commands }: Live, on: boolean): void {
-    const lastLevel = button.type === "dimmer" && this.board.entry(button.channel)?.known?.level;
+  private switchOutput(button: PanelButton, { commands, slidOffFrom }: Live, on: boolean): void {
+    const { type, channel } = button;
+    const lastLevel =
+      type === "dimmer" && (slidOffFrom.get(channel) || this.board.entry(channel)?.known?.level);
+    slidOffFrom.delete(channel);
     commands.send({ button, level: on ? lastLevel || FULL_LEVEL : 0 });
   }
 
@@ -107,7 +122,7 @@ export class Controls {
     // Info comes again when the unit's layout has changed, and a channel may now be something else.
     connection.on("info", () => holds.releaseAll());
     connection.on("ready", () => {
-      this.live = { commands, holds };
+      this.live = { commands, holds, slidOffFrom: new Map() };
     });
     connection.on("closed", () => {
       this.live = null;

@@ -61,8 +61,9 @@ export class Panel {
     return this.put(id, override);
   }
 
-  /** Accepts a reassigned channel as the unit now describes it. */
+  /** Accepts a reassigned channel as the user was shown it, unless it has changed again since. */
   keep(button: PanelButton): Promise<boolean> {
+    if (this.find(button.id) !== button) return Promise.resolve(false);
     const { label, icon, colour, channel } = button;
     return this.saveLook(button, { label, icon, colour, channel });
   }
