@@ -7,6 +7,8 @@ export interface Point {
 
 /** A point inside an element, as shares of its width and height. */
 export async function pointIn(target: Locator, across = 0.5, down = 0.5): Promise<Point> {
+  // Raw touches do not wait for a clear way, as Playwright's own clicks do.
+  await target.page().getByTestId("tap-shield").waitFor({ state: "detached" });
   const box = await target.evaluate((element) => {
     element.scrollIntoView({ block: "nearest" });
     return element.getBoundingClientRect();

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { LinkChip } from "../components/link/link-chip";
 import { ReconnectButton } from "../components/link/reconnect-button";
-import { FaultBanner } from "../components/panel/fault-banner";
+import { FaultDetails, FaultStrip } from "../components/panel/faults";
 import { PanelFootnote } from "../components/panel/panel-footnote";
 import { leftOutMessage } from "../components/panel/panel-messages";
 import { PanelPlacard } from "../components/panel/panel-placard";
@@ -31,7 +31,7 @@ export function ControlPanel({ navigation }: RouteProps<"ControlPanel">): ReactN
   const status = useLinkStatus();
   const name = useUnitName();
   const frame = useFrame();
-  const { scrollable, gripped, coasting, onGrip, scroll } = useGridScroll();
+  const { scrollable, coasting, onGrip, scroll } = useGridScroll();
   const [editing, setEditing] = useState(false);
   const hasTiles = layout !== null && buttons.length > 0;
 
@@ -81,7 +81,7 @@ export function ControlPanel({ navigation }: RouteProps<"ControlPanel">): ReactN
           />
         </>
       }
-      above={<FaultBanner frozen={gripped} />}
+      above={<FaultStrip />}
       below={hasTiles && (editing ? <Footnote>{t("panel.editHint")}</Footnote> : <PanelFootnote />)}
       actions={action()}
       scroll={scroll}
@@ -101,6 +101,7 @@ export function ControlPanel({ navigation }: RouteProps<"ControlPanel">): ReactN
       ) : (
         <PanelPlacard />
       )}
+      <FaultDetails />
     </SubPage>
   );
 }

@@ -54,6 +54,7 @@ export function FirmwareUpdate(): ReactNode {
         <UpdateActions
           state={job.state}
           image={image}
+          isRetry={job.state === "failed" && job.imageHash === image?.hash}
           current={unit?.firmwareVersion}
           gatesOpen={gates.every(({ mark }) => mark === "passed")}
         />

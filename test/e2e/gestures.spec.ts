@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { pointIn } from "../../dev/automation/fingers";
 import { generatedLayout } from "../../dev/vehicles/generated-layout";
 import { expectOn, output, received, test } from "./fixtures";
 
@@ -65,6 +66,22 @@ test("dragging on from a long press dims from the present level", async ({ app, 
   await app.fingers.moveBy(118, 30);
   await app.fingers.up();
   await expect.poll(() => output(app, 3)).toEqual({ on: true, lvl: 40 });
+});
+
+test("the second half of a double tap does not reach the tile behind a sheet", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 560 });
+  await app.longPress("beacon");
+  await app.button("Done").click({ trial: true });
+  const { x, y } = await pointIn(app.button("Done"));
+  await page.mouse.dblclick(x, y);
+  await expect(page.getByRole("dialog").or(page.getByTestId("tap-shield"))).toHaveCount(0);
+  await page.waitForTimeout(200);
+  expect(await received(app, "set")).toEqual([]);
+  await page.touchscreen.tap(x, y);
+  await expect.poll(() => received(app, "set")).toHaveLength(1);
 });
 
 test("with the pencil, a momentary tile opens the editor and nothing is sent", async ({

@@ -62,11 +62,16 @@ test("with no cache, a bad layout names its cause and offers Retry", async ({ ap
   await expect(app.text("Side light: unknown type")).toBeVisible();
 });
 
-test("a fault stays in view while its tile is scrolled away", async ({ app, page }) => {
+test("a fault moves no tile, and stays in view while its tile is scrolled away", async ({
+  app,
+  page,
+}) => {
   await page.setViewportSize({ width: 360, height: 560 });
   await app.connect();
+  const place = await app.tile("beacon").boundingBox();
   await page.evaluate(() => workbench.fault(0, "open"));
   await expect(app.tile("work-light-rear")).toHaveAccessibleName("Work light rear, Open circuit");
+  expect(await app.tile("beacon").boundingBox()).toEqual(place);
   await app.tile("cargo-lock").scrollIntoViewIfNeeded();
   await expect(app.tile("work-light-rear")).not.toBeInViewport();
   await expect(app.text("Work light rear: Open circuit")).toBeInViewport();

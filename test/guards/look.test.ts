@@ -7,6 +7,7 @@ import { FLEET } from "../../dev/vehicles/fleet";
 import { emptyPaint, filledPaint } from "../../src/components/panel/tile-paint";
 import { SCHEMES } from "../../src/design-system/tokens/colours";
 import { knownIcon } from "../../src/domain/layout/icons";
+import { standingOut } from "../../src/presentation/ink";
 
 /** WCAG's formula, apart from the library that the app uses. */
 function contrast(...colours) {
@@ -60,6 +61,14 @@ test.each(Object.entries(SCHEMES))(
           4.5,
         );
     }
+  },
+);
+
+test.each(Object.values(SCHEMES))(
+  "a tile in the card's own colour $card can still be told from one that is off",
+  ({ card }) => {
+    expect(contrast(standingOut(card, card), card)).toBeGreaterThanOrEqual(1.25);
+    expect(standingOut("#F7D154", card)).toBe("#F7D154");
   },
 );
 

@@ -52,7 +52,7 @@ test("ten seconds without a page fail, and Retry loads afresh", async () => {
   await act(() => jest.advanceTimersByTimeAsync(9999));
   expect(failure()).toBeNull();
   await act(() => jest.advanceTimersByTimeAsync(1));
-  fireEvent.press(screen.getByRole("button", { name: "Retry" }));
+  fireEvent.press(screen.getByRole("button", { name: "Retry" }), { nativeEvent: {} });
   await send("onLoadingFinish");
   await act(() => jest.advanceTimersByTimeAsync(20_000));
   expect(failure()).toBeNull();

@@ -39,8 +39,8 @@ afterAll(() => screen.unmount());
 
 test("scan, connect, see the unit's buttons and switch one", async () => {
   expect(screen.getByText("No units yet — tap Scan near the vehicle.")).toBeTruthy();
-  fireEvent.press(screen.getByRole("button", { name: "Scan" }));
-  fireEvent.press(await screen.findByText("Service van"));
+  fireEvent.press(screen.getByRole("button", { name: "Scan" }), { nativeEvent: {} });
+  fireEvent.press(await screen.findByText("Service van"), { nativeEvent: {} });
   await screen.findByRole("switch", { name: "Beacon, Off", checked: false });
 
   const detector = screen

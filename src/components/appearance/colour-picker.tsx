@@ -29,6 +29,7 @@ export function ColourPicker({
           return (
             <Touchable
               key={name}
+              stays
               role="radio"
               aria-label={t(`appearance.colours.${name}`)}
               aria-checked={colour === chosen}

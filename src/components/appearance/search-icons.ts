@@ -10,10 +10,10 @@ export function searchIcons(
   t: TFunction,
   query: string,
 ): Array<{ group: IconGroup; icons: ButtonIcon[] }> {
-  // A plural finds the singular.
+  // "Pumps" finds the pump, and "heating" the heater.
   const words = folded(query)
     .split(/\s+/)
-    .map((word) => word.replace(/(...)s$/, "$1"));
+    .map((word) => word.replace(/(...)(s|ing)$/, "$1"));
   return (Object.keys(ICON_GROUPS) as IconGroup[])
     .map((group) => ({
       group,

@@ -17,9 +17,17 @@ interface UpdateActionsProps {
   image: FirmwareImage | undefined;
   current: string | undefined;
   gatesOpen: boolean;
+  /** The file on offer is the one whose job failed. */
+  isRetry: boolean;
 }
 
-export function UpdateActions({ state, image, current, gatesOpen }: UpdateActionsProps): ReactNode {
+export function UpdateActions({
+  state,
+  image,
+  current,
+  gatesOpen,
+  isRetry,
+}: UpdateActionsProps): ReactNode {
   const { t } = useTranslation();
   const { firmware, firmwareFile } = useApp();
   const navigation = useNavigation();
@@ -63,7 +71,7 @@ export function UpdateActions({ state, image, current, gatesOpen }: UpdateAction
       ) : (
         image && (
           <ActionButton
-            label={t(state === "failed" ? "firmware.tryAgain" : "firmware.update")}
+            label={t(isRetry ? "firmware.tryAgain" : "firmware.update")}
             disabled={!gatesOpen}
             onPress={() => start(image)}
           />

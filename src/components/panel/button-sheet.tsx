@@ -15,7 +15,7 @@ import { useLook } from "../../design-system/theme/theme";
 import { RADIUS, SIZE, SPACE } from "../../design-system/tokens/measures";
 import type { PanelButton } from "../../domain/layout/resolve-panel";
 import { useApp } from "../../hooks/app-context";
-import { inkOn } from "../../presentation/ink";
+import { inkOn, standingOut } from "../../presentation/ink";
 import { type Dimming, steppedLevel } from "./dimming";
 import { useTileView } from "./use-tile-view";
 
@@ -31,6 +31,7 @@ function Presets({ button, level }: { button: PanelButton; level: number | null 
       {PRESET_LEVELS.map((preset) => (
         <Touchable
           key={preset}
+          stays
           disabled={level === null}
           aria-label={preset === 0 ? undefined : t("common.percent", { value: preset })}
           onPress={() =>
@@ -64,8 +65,10 @@ export function ButtonSheet({ button, dimming, onEdit }: ButtonSheetProps): Reac
   const view = useTileView(button);
   const cramped = useIsCramped();
   const offline = view.condition === "offline";
-  const level = useStore(dimming.finger) ?? view.level;
+  const finger = useStore(dimming.finger);
+  const level = offline ? 0 : (finger ?? view.level);
   const dims = button.type === "dimmer";
+  const colour = standingOut(button.colour, useLook().colours.card);
   const showsLevel = dims && (view.condition === "live" || view.condition === "pending");
 
   const redefined = useStore(panel.store, ({ buttons }) => !buttons.includes(button));
@@ -76,9 +79,7 @@ export function ButtonSheet({ button, dimming, onEdit }: ButtonSheetProps): Reac
   return (
     <>
       <Line>
-        {!cramped && (
-          <GlyphChip glyph={view.glyph} fill={button.colour} ink={inkOn(button.colour)} />
-        )}
+        {!cramped && <GlyphChip glyph={view.glyph} fill={colour} ink={inkOn(colour)} />}
         <Rest>
           <Txt kind="heading" role="heading" aria-level={2}>
             {button.label}
@@ -97,9 +98,9 @@ export function ButtonSheet({ button, dimming, onEdit }: ButtonSheetProps): Reac
             label={button.label}
             stepLabels={{ increment: t("panel.increment"), decrement: t("panel.decrement") }}
             percent={level}
-            fill={button.colour}
-            ink={inkOn(button.colour)}
-            tracking={dimming.finger.getState() !== null}
+            fill={colour}
+            ink={inkOn(colour)}
+            tracking={finger !== null}
             disabled={offline}
             onSlide={dimming.slide}
             onLift={dimming.lift}

@@ -9,6 +9,7 @@ const ADJUST_STEP = 10;
 export class Dimming {
   /** The level under the finger, which the slider shows in place of the unit's until the lift. */
   readonly finger = createStore<number | null>(() => null);
+  private startLevel = 0;
 
   constructor(
     private readonly app: Pick<Auxhand, "controls" | "cues">,
@@ -18,7 +19,9 @@ export class Dimming {
   readonly slide = (percent: number): void => {
     const level = Math.min(FULL_LEVEL, Math.max(0, Math.round(percent)));
     const before = this.finger.getState();
-    if (level === before || !this.app.controls.setLevel(this.buttonId, level)) return;
+    if (before === null) this.startLevel = this.app.controls.levelOf(this.buttonId);
+    if (level === before || !this.app.controls.setLevel(this.buttonId, level, this.startLevel))
+      return;
     this.finger.setState(level);
     const band = (value: number): number => Math.floor(value / FELT_EVERY_PERCENT);
     if (before === null || band(before) !== band(level)) this.app.cues.feel("step");

@@ -53,7 +53,10 @@ function shapeTile(
   const words =
     (2 * labelSize * TYPE.label.leading + TYPE.state.size * TYPE.state.leading) * textScale;
   const height = Math.ceil(
-    Math.max(2 * padding + chip + SPACE.gap + words, Math.min(width * 0.92, TALLEST)),
+    Math.max(
+      2 * padding + chip + SPACE.gap + words,
+      width > WIDEST_ON_TABLET ? 0 : Math.min(width * 0.92, TALLEST),
+    ),
   );
   return {
     width,

@@ -17,7 +17,7 @@ function OfflineNote(): ReactNode {
   const age = useAtPresent((now) => ageWords(t, now - (heardAt ?? now), "seconds"));
   return (
     <>
-      {message && <PinnedMessage side="below" {...message} />}
+      {message && <PinnedMessage {...message} />}
       <Footnote>{t("link.lastHeard", { age })}</Footnote>
     </>
   );
@@ -30,13 +30,7 @@ function OutdatedNote(): ReactNode {
   const unitVersion = useUnitPart(({ layoutVersion }) => layoutVersion);
   if (fetch.phase === "idle" || unitVersion === layout?.version) return null;
   const message = fetchMessage(t, fetch, () => layouts.refresh());
-  return (
-    <PinnedMessage
-      side="below"
-      {...message}
-      title={message.busy ? message.title : t("layout.outdated")}
-    />
-  );
+  return <PinnedMessage {...message} title={message.busy ? message.title : t("layout.outdated")} />;
 }
 
 /** What there is to say about the tiles that are shown. */

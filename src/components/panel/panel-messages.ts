@@ -1,12 +1,12 @@
 import type { TFunction } from "i18next";
 import type { Message } from "../../design-system/molecules/callout";
-import type { ChannelEntries } from "../../domain/controls/channel-board";
+import type { ChannelFacts } from "../../domain/layout/describe-channels";
 import type { FetchStatus } from "../../domain/layout/layouts";
 import type { ResolvedPanel } from "../../domain/layout/resolve-panel";
+import type { Fault } from "../../domain/protocol/channel";
 import { layoutProblemWords } from "../../presentation/layout-words";
-import { faultOf } from "../../presentation/tile-view";
+import { faultMeaning } from "../../presentation/notice-words";
 
-const FAULTS_NAMED = 4;
 const LEFT_OUT_NAMED = 8;
 
 function firstLines(t: TFunction, lines: string[], count: number): string {
@@ -15,35 +15,30 @@ function firstLines(t: TFunction, lines: string[], count: number): string {
   return [...lines.slice(0, count), ...more].join("\n");
 }
 
-/** Every fault the unit reports, also on a channel that no tile shows. */
-export function faultMessage(
+export interface FaultWords {
+  channel: number;
+  label: string;
+  title: string;
+  meaning: string;
+}
+
+/** Named after the channel's own button: one that was moved here may have another's name. */
+export function faultWords(
   t: TFunction,
-  { buttons, channels }: ResolvedPanel,
-  entries: ChannelEntries,
-): Message | null {
-  const faults = channels.flatMap(({ channel, label: unitLabel }) => {
-    const fault = faultOf(entries[channel]);
-    if (!fault) return [];
-    const label =
-      buttons.find((button) => button.channel === channel && !button.review)?.label ??
-      unitLabel ??
-      t("appearance.channel", { channel });
-    return {
-      title: t("panel.faultTitle", { label, fault: t(`panel.faults.${fault}.name`) }),
-      body: t(`panel.faults.${fault}.meaning`),
-    };
-  });
-  const [first] = faults;
-  if (!first) return null;
-  const several = {
-    title: t("panel.faultCount", { count: faults.length }),
-    body: firstLines(
-      t,
-      faults.map(({ title }) => title),
-      FAULTS_NAMED,
-    ),
+  buttons: ResolvedPanel["buttons"],
+  { channel, label: unitLabel }: ChannelFacts,
+  fault: Exclude<Fault, "none">,
+): FaultWords {
+  const own = buttons.find(
+    (button) => button.channel === channel && button.original.channel === channel,
+  );
+  const label = own?.label ?? unitLabel ?? t("appearance.channel", { channel });
+  return {
+    channel,
+    label,
+    title: t("panel.faultTitle", { label, fault: t(`panel.faults.${fault}.name`) }),
+    meaning: faultMeaning(t, fault),
   };
-  return { glyph: "alert", mood: "danger", ...(faults.length > 1 ? several : first) };
 }
 
 export function leftOutMessage(t: TFunction, leftOut: ResolvedPanel["leftOut"]): Message {

@@ -11,16 +11,13 @@ import { askQuestion } from "../shared/question-sheet";
 /** With less height than this per unit of text size, a whole message would crowd the grid out. */
 const HEIGHT_FOR_WHOLE = 540;
 
-/** A message that stays in view beside the grid. Where room is short, its title opens the rest. */
-export function PinnedMessage({
-  side,
-  ...message
-}: Message & { side: "above" | "below" }): ReactNode {
+/** A message that stays in view below the grid. Where room is short, its title opens the rest. */
+export function PinnedMessage(message: Message): ReactNode {
   const overlays = useOverlays();
   const roomy = useFrame().height / useLook().textScale >= HEIGHT_FOR_WHOLE;
   const { body, actions = [], ...brief } = message;
   return (
-    <View style={side === "above" ? { marginBottom: SPACE.gap } : { marginVertical: SPACE.tight }}>
+    <View style={{ marginVertical: SPACE.tight }}>
       {roomy ? (
         <Callout {...message} />
       ) : (

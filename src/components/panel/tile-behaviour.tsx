@@ -1,6 +1,6 @@
 import type { Auxhand } from "../../composition/start-app";
 import type { Overlays } from "../../design-system/overlay/overlays";
-import { shownOutput } from "../../domain/controls/channel-board";
+
 import type { PanelButton } from "../../domain/layout/resolve-panel";
 import { askQuestion } from "../shared/question-sheet";
 import { ButtonSheet } from "./button-sheet";
@@ -18,6 +18,7 @@ export interface TileSurroundings extends Pick<DragStart, "screenWidth" | "slide
   app: Auxhand;
   overlays: Overlays;
   isEditing(): boolean;
+  shield(x: number, y: number): void;
   onEdit(buttonId: string): void;
   /** A finger has settled on this button, or has left it. */
   onGrip(buttonId: string, gripped: boolean): void;
@@ -67,10 +68,7 @@ function holdToRun(
 function latching(button: PanelButton, surroundings: TileSurroundings): Operation {
   const { app, overlays, screenWidth, sliderWidth, onEdit, onGrip } = surroundings;
   let drag: { start: DragStart; dimming: Dimming } | null = null;
-  const shownLevel = (): number => {
-    const output = shownOutput(app.controls.store.getState()[button.channel]);
-    return output?.on ? output.level : 0;
-  };
+  const shownLevel = (): number => app.controls.levelOf(button.id);
   const activate = (): void => {
     if (app.controls.toggle(button.id)) app.cues.switched(button, shownLevel() > 0 ? "on" : "off");
     else app.cues.feel("failure");
@@ -110,7 +108,7 @@ export function tileBehaviour(
   surroundings: TileSurroundings,
   isDown: () => boolean,
 ): TileBehaviour {
-  const { app, overlays, isEditing, onEdit } = surroundings;
+  const { app, overlays, isEditing, shield, onEdit } = surroundings;
   const { review } = button;
   const operation =
     button.type === "momentary"
@@ -120,16 +118,20 @@ export function tileBehaviour(
     if (review) askQuestion(overlays, reviewQuestion(app.translator.t, app.panel, button, review));
     else onEdit(button.id);
   };
+  const isInert = (): boolean => review !== null || isEditing();
   const unlessInert =
-    <Args extends unknown[]>(operate: (...args: Args) => void) =>
-    (...args: Args): void =>
-      review || isEditing() ? edit() : operate(...args);
+    (operate: TouchListener["onTap"]): TouchListener["onTap"] =>
+    (at, x, y) => {
+      if (!isInert()) return operate(at, x, y);
+      shield(x, y);
+      edit();
+    };
 
   return {
     ...operation,
     edit,
-    activate: unlessInert(operation.activate),
-    adjust: unlessInert(operation.adjust),
+    activate: () => (isInert() ? edit() : operation.activate()),
+    adjust: (direction) => (isInert() ? edit() : operation.adjust(direction)),
     onTap: unlessInert(operation.onTap),
     onRest: unlessInert(operation.onRest),
   };

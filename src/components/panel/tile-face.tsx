@@ -10,6 +10,7 @@ import { RADIUS, SIZE, SPACE } from "../../design-system/tokens/measures";
 import { TYPE } from "../../design-system/tokens/type";
 import type { PanelButton } from "../../domain/layout/resolve-panel";
 import { FULL_LEVEL } from "../../domain/protocol/channel";
+import { standingOut } from "../../presentation/ink";
 import type { TileView } from "../../presentation/tile-view";
 import type { TileShape } from "./grid-plan";
 import { badgeOf, emptyPaint, filledPaint, type Paint } from "./tile-paint";
@@ -54,7 +55,8 @@ export function TileFace(props: TileFaceProps): ReactNode {
   const { button, view, shape, editing } = props;
   const { colours } = useLook();
   const badge = editing ? "pencil" : badgeOf(view, button.type);
-  const empty = emptyPaint(view, button.colour, colours);
+  const colour = standingOut(button.colour, colours.card);
+  const empty = emptyPaint(view, colour, colours);
   const coat = (paint: Paint): ReactNode => <Coat {...props} paint={paint} badge={badge} />;
   const dims =
     button.type === "dimmer" && !editing && !["offline", "caution"].includes(view.condition);
@@ -66,10 +68,10 @@ export function TileFace(props: TileFaceProps): ReactNode {
         { width: shape.width, height: shape.height },
       ]}
     >
-      {coat(!dims && view.level > 0 ? filledPaint(button.colour) : empty)}
+      {coat(!dims && view.level > 0 ? filledPaint(colour) : empty)}
       {dims && (
         <RisingFill share={view.level / FULL_LEVEL} height={shape.height}>
-          {coat(filledPaint(button.colour))}
+          {coat(filledPaint(colour))}
         </RisingFill>
       )}
       {empty.outline && <View style={[styles.outline, { borderColor: empty.outline }]} />}

@@ -10,9 +10,9 @@ const TAP_GRACE_MS = 100;
 
 /** Times are `Date.now()` on the UI thread, so a busy JS thread can tell how old a touch is. */
 export interface TouchListener {
-  onTap(at: number): void;
+  onTap(at: number, x: number, y: number): void;
   /** The finger has rested for `restMs`, and the touch can no longer become a scroll. */
-  onRest(at: number, x: number): void;
+  onRest(at: number, x: number, y: number): void;
   onDrag?(distanceX: number): void;
   /** A touch that had rested is over, however it ended. */
   onLift(): void;
@@ -41,10 +41,10 @@ export function tileGesture(
       "worklet";
       finger.set("down");
     })
-    .onStart(({ absoluteX }) => {
+    .onStart(({ absoluteX, absoluteY }) => {
       "worklet";
       finger.set("resting");
-      scheduleOnRN(onRest, Date.now(), absoluteX);
+      scheduleOnRN(onRest, Date.now(), absoluteX, absoluteY);
     })
     .onUpdate(({ translationX }) => {
       "worklet";
@@ -60,9 +60,9 @@ export function tileGesture(
   const tap = Gesture.Tap()
     .maxDuration(restMs + TAP_GRACE_MS)
     .maxDistance(DRIFT_DP)
-    .onEnd((_, completed) => {
+    .onEnd(({ absoluteX, absoluteY }, completed) => {
       "worklet";
-      if (completed) scheduleOnRN(onTap, Date.now());
+      if (completed) scheduleOnRN(onTap, Date.now(), absoluteX, absoluteY);
     });
 
   return Gesture.Race(rest, tap);

@@ -2,6 +2,7 @@ import { memo, type ReactNode, useDeferredValue, useLayoutEffect, useMemo, useRe
 import { useWindowDimensions, View } from "react-native";
 import { useContentWidth } from "../../design-system/molecules/page";
 import { useOverlays } from "../../design-system/overlay/overlays";
+import { useTapShield } from "../../design-system/overlay/tap-shield";
 import { useFrame } from "../../design-system/theme/frame";
 import { useLook } from "../../design-system/theme/theme";
 import { SPACE } from "../../design-system/tokens/measures";
@@ -37,6 +38,7 @@ export const TileGrid = memo(function TileGrid({
 }: TileGridProps): ReactNode {
   const app = useApp();
   const overlays = useOverlays();
+  const shield = useTapShield();
   const { textScale } = useLook();
   const { height } = useFrame();
   const width = useContentWidth(true);
@@ -52,13 +54,14 @@ export const TileGrid = memo(function TileGrid({
     () => ({
       app,
       overlays,
+      shield,
       isEditing: () => editingNow.current,
       onEdit,
       onGrip,
       screenWidth,
       sliderWidth,
     }),
-    [app, overlays, onEdit, onGrip, screenWidth, sliderWidth],
+    [app, overlays, shield, onEdit, onGrip, screenWidth, sliderWidth],
   );
 
   const plan = useMemo(

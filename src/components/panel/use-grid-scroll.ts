@@ -3,8 +3,7 @@ import type { ScrollViewProps } from "react-native";
 
 interface GridScroll {
   scrollable: boolean;
-  /** A finger has settled on a tile: nothing may move under it. */
-  gripped: boolean;
+
   /** The grid is still moving from a fling, so a touch is meant to stop it and not to switch. */
   coasting: boolean;
   onGrip(buttonId: string, gripped: boolean): void;
@@ -35,7 +34,6 @@ export function useGridScroll(): GridScroll {
 
   return {
     scrollable,
-    gripped,
     coasting,
     onGrip,
     scroll: {

@@ -37,6 +37,7 @@ export function Choices<Choice extends string | number>({
       {choices.map((choice) => (
         <Touchable
           key={choice}
+          stays
           role="radio"
           aria-checked={choice === chosen}
           onPress={() => onChoose(choice)}

@@ -5,6 +5,10 @@ import { Bar } from "../atoms/bar";
 import { useLook } from "../theme/theme";
 import { DURATION_MS, RADIUS, SIZE, SPACE } from "../tokens/measures";
 
+const SLIDE_DP = 6;
+const SCROLL_DP = 12;
+const SLOWEST_TAP_MS = 5000;
+
 interface LevelSliderProps {
   label: string;
   stepLabels: Record<"increment" | "decrement", string>;
@@ -35,17 +39,23 @@ export function LevelSlider({
   const width = useRef(1);
   const drag = useMemo(() => {
     const slide = ({ x }: { x: number }): void => onSlide((100 * x) / width.current);
-    return Gesture.Pan()
-      .runOnJS(true)
-      .enabled(!disabled)
-      .minDistance(0)
-      .onBegin(slide)
+    // Not on touch-down: a swipe that scrolls the sheet may start here too.
+    const pan = Gesture.Pan()
+      .activeOffsetX([-SLIDE_DP, SLIDE_DP])
+      .failOffsetY([-SCROLL_DP, SCROLL_DP])
+      .onStart(slide)
       .onUpdate(slide)
-      .onFinalize(onLift);
+      .onEnd(onLift);
+    const tap = Gesture.Tap()
+      .maxDistance(SCROLL_DP)
+      .maxDuration(SLOWEST_TAP_MS)
+      .onStart(slide)
+      .onEnd(onLift);
+    return Gesture.Race(...[pan, tap].map((gesture) => gesture.runOnJS(true).enabled(!disabled)));
   }, [disabled, onSlide, onLift]);
 
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector gesture={drag} touchAction="pan-y">
       <View
         accessible
         accessibilityRole="adjustable"
@@ -74,12 +84,16 @@ export function LevelSlider({
         >
           <View style={[styles.grip, { backgroundColor: ink }]} />
         </Bar>
+        {percent === 0 && !disabled && (
+          <View style={[styles.grip, styles.parked, { backgroundColor: colours.muted }]} />
+        )}
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
+  parked: { position: "absolute", left: SPACE.gap, top: "30%" },
   grip: {
     width: 5,
     height: SIZE.slider * 0.4,

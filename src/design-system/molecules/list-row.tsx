@@ -43,7 +43,12 @@ export function ListRow(props: ListRowProps): ReactNode {
   const tone = disabled ? "muted" : destructive ? "danger" : "ink";
   return (
     <View style={[styles.card, { backgroundColor: colours.card }]}>
-      <Touchable disabled={disabled} style={[styles.row, !aside && styles.padded]} {...touchable}>
+      <Touchable
+        disabled={disabled}
+        stays={touchable.role === "switch"}
+        style={[styles.row, !aside && styles.padded]}
+        {...touchable}
+      >
         {glyph && !cramped && (
           <GlyphChip
             glyph={glyph}

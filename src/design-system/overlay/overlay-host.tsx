@@ -6,6 +6,7 @@ import { useContentWidth } from "../molecules/page";
 import { SIZE, SPACE } from "../tokens/measures";
 import { Overlays, OverlaysContext, useOverlays } from "./overlays";
 import { Sheet } from "./sheet";
+import { TapShield } from "./tap-shield";
 import { ToastCard } from "./toast-card";
 
 function ToastStack(): ReactNode {
@@ -35,12 +36,14 @@ export function OverlayHost({
 
   return (
     <OverlaysContext value={overlays}>
-      {/* Never flattened: regrouping native views would cancel the touch that opened the sheet. */}
-      <View aria-hidden={sheet !== null} collapsable={false} style={styles.screens}>
-        {children}
-      </View>
-      {sheet && <Sheet key={sheet.label} {...sheet} closeLabel={closeLabel} />}
-      <ToastStack />
+      <TapShield>
+        {/* Never flattened: regrouping native views would cancel the touch that opened the sheet. */}
+        <View aria-hidden={sheet !== null} collapsable={false} style={styles.screens}>
+          {children}
+        </View>
+        {sheet && <Sheet key={sheet.label} {...sheet} closeLabel={closeLabel} />}
+        <ToastStack />
+      </TapShield>
     </OverlaysContext>
   );
 }

@@ -4,13 +4,13 @@ import {
   Keyboard,
   KeyboardAvoidingView,
   Platform,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
 } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Touchable } from "../atoms/touchable";
 import { useLook } from "../theme/theme";
 import { DURATION_MS, RADIUS, SIZE, SPACE } from "../tokens/measures";
 import { type SheetContent, useOverlays } from "./overlays";
@@ -45,7 +45,7 @@ export function Sheet({
       onAccessibilityEscape={closeSheet}
       style={[styles.layer, { backgroundColor: colours.scrim }]}
     >
-      <Pressable role="button" aria-label={closeLabel} onPress={closeSheet} style={styles.layer} />
+      <Touchable aria-label={closeLabel} onPress={closeSheet} style={styles.layer} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.room, { paddingTop: top + SPACE.gutter }]}

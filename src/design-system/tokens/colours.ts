@@ -14,6 +14,8 @@ const light = {
   brand: "#F5A623",
   onBrand: "#0F1113",
   scrim: "#00000080",
+  /** Android's gestures pass through a view with no background at all. */
+  unseen: "#00000001",
 };
 
 export type Colours = typeof light;
@@ -35,6 +37,7 @@ const dark: Colours = {
   brand: "#F5A623",
   onBrand: "#0F1113",
   scrim: "#000000B3",
+  unseen: "#00000001",
 };
 
 export const SCHEMES = { light, dark };

@@ -16,6 +16,12 @@ export const SIZE = {
   column: 620,
 } as const;
 
-export const DURATION_MS = { track: 50, fill: 240, sheet: 220, toast: 5000 } as const;
+export const DURATION_MS = {
+  track: 50,
+  fill: 240,
+  sheet: 220,
+  doubleTap: 350,
+  toast: 5000,
+} as const;
 
 export const ALPHA = { pressed: 0.65, disabled: 0.45, hatch: 0.11 } as const;

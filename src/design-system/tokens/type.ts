@@ -12,7 +12,7 @@ interface TypeStyle {
   leading: number;
   tracking?: number;
   caps?: boolean;
-  /** Type that is large already grows less, as the systems' own does. */
+  /** Type that is large already, or has only one line, grows less. */
   growsTo?: number;
 }
 
@@ -25,6 +25,7 @@ const styles = {
   heading: { face: "Archivo_700Bold", size: 21, leading: 1.25, growsTo: 1.6 },
   strong: { face: "Archivo_700Bold", size: 16, leading: 1.25 },
   label: { face: "Archivo_700Bold", size: 15, leading: 1.15 },
+  notice: { face: "Archivo_700Bold", size: 14, leading: 1.15, growsTo: 1.5 },
   body: { face: "Archivo_500Medium", size: 15, leading: 1.4 },
   section: { face: "Archivo_800ExtraBold", size: 12, leading: 1.3, tracking: 0.11, caps: true },
   value: { face: "SpaceMono_700Bold", size: 15, leading: 1.35 },

@@ -54,7 +54,7 @@ export const firmware = {
   failedHint: "Gateway firmware in Settings says why.",
   keepsOld: "The gateway still runs {{version}}.",
   errors: {
-    "link-lost": "The link was lost. Trying again goes on from where it stopped.",
+    "link-lost": "The link was lost. Trying the same file again goes on from where it stopped.",
     stalled: "The gateway stopped taking data. Move closer and try again.",
     "no-response": "The gateway did not answer.",
     interrupted: "The app was closed before the update finished.",

@@ -1,6 +1,6 @@
 export const icons = {
   groups: {
-    lights: "Lights",
+    lights: "Lights and lamps",
     climate: "Heat and air",
     water: "Water",
     power: "Power",

@@ -56,7 +56,8 @@ export const firmware: Translated<"firmware"> = {
   failedHint: "La raison figure dans Réglages, Micrologiciel de la passerelle.",
   keepsOld: "La passerelle utilise toujours la version {{version}}.",
   errors: {
-    "link-lost": "La liaison a été perdue. Un nouvel essai reprendra où il s’est arrêté.",
+    "link-lost":
+      "La liaison a été perdue. Un nouvel essai avec le même fichier reprendra où il s’est arrêté.",
     stalled: "La passerelle n’accepte plus de données. Rapprochez-vous et réessayez.",
     "no-response": "La passerelle n’a pas répondu.",
     interrupted: "L’application a été fermée avant la fin de la mise à jour.",

@@ -12,7 +12,7 @@ export const panel: Translated<"panel"> = {
   refusedPlainly: "Le boîtier n’a rien changé.",
   faultTitle: "{{label}}\u00a0: {{fault}}",
   faultCount: "{{count}} défauts",
-  was: "Était {{state}}",
+  was: "Avant\u00a0: {{state}}",
   states: {
     on: "Marche",
     off: "Arrêt",
