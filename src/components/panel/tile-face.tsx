@@ -5,6 +5,7 @@ import { GlyphChip } from "../../design-system/atoms/glyph-chip";
 import { Hatching } from "../../design-system/atoms/hatching";
 import { RisingFill } from "../../design-system/atoms/rising-fill";
 import { Txt } from "../../design-system/atoms/txt";
+import { useEver } from "../../design-system/atoms/use-ever";
 import { useLook } from "../../design-system/theme/theme";
 import { RADIUS, SIZE, SPACE } from "../../design-system/tokens/measures";
 import { TYPE } from "../../design-system/tokens/type";
@@ -60,18 +61,19 @@ export function TileFace(props: TileFaceProps): ReactNode {
   const coat = (paint: Paint): ReactNode => <Coat {...props} paint={paint} badge={badge} />;
   const dims =
     button.type === "dimmer" && !editing && !["offline", "caution"].includes(view.condition);
+  const hasFill = useEver(dims && view.level > 0);
   return (
     <View
       style={[
         styles.tile,
-        (dims || view.condition === "offline") && styles.clipped,
+        (hasFill || view.condition === "offline") && styles.clipped,
         { width: shape.width, height: shape.height },
       ]}
     >
       {coat(!dims && view.level > 0 ? filledPaint(colour) : empty)}
       {dims && (
         <RisingFill share={view.level / FULL_LEVEL} height={shape.height}>
-          {coat(filledPaint(colour))}
+          {hasFill && coat(filledPaint(colour))}
         </RisingFill>
       )}
       {empty.outline && <View style={[styles.outline, { borderColor: empty.outline }]} />}

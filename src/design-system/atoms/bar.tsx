@@ -1,9 +1,10 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useLook } from "../theme/theme";
 import { RADIUS } from "../tokens/measures";
 import { useEased } from "./use-eased";
+import { useEver } from "./use-ever";
 
 interface FillProps {
   /** From 0 to 1. */
@@ -42,8 +43,7 @@ export function Bar({
 }: BarProps): ReactNode {
   const { colours } = useLook();
   // An empty bar, as at launch, does not load the animation library.
-  const [used, setUsed] = useState(false);
-  if (share > 0 && !used) setUsed(true);
+  const used = useEver(share > 0);
   return (
     <View
       style={[
