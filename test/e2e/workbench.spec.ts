@@ -85,7 +85,7 @@ test("volts, scale, layout and power", async ({ app, page }) => {
   await expect(page.getByTestId("link-state")).toHaveText("Connected · 11.2 V");
 
   await app.chooseFile("Load a layout file", "mine.json", Buffer.from(generatedLayout(5, 8)));
-  await expect(page.getByTestId(/^tile-/)).toHaveCount(5);
+  await expect(page.getByTestId(/^tile-b\d/)).toHaveCount(5);
   await flip(page, "Stall layout reads");
   await type(page, "Layout version", "9");
   await expect(app.text("These buttons may be out of date")).toBeVisible({ timeout: 20_000 });

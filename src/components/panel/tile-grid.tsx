@@ -9,6 +9,7 @@ import { SPACE } from "../../design-system/tokens/measures";
 import type { Layout } from "../../domain/layout/layout";
 import type { PanelButton } from "../../domain/layout/resolve-panel";
 import { useApp } from "../../hooks/app-context";
+import { useIsConnected } from "../../hooks/selectors";
 import { useFirstThenAll } from "../shared/use-first-then-all";
 import { planGrid } from "./grid-plan";
 import { Tile } from "./tile";
@@ -78,7 +79,8 @@ export const TileGrid = memo(function TileGrid({
   const shown = useFirstThenAll(buttons, plan.columns * Math.ceil(height / plan.shape.height));
 
   // At launch the link is not up yet, so the first frame need not wait for the gestures.
-  const touchable = useDeferredValue(true, app.link.connection !== null);
+  const pastFirstFrame = useDeferredValue(true, false);
+  const touchable = useIsConnected() || pastFirstFrame;
 
   const tile = (button: PanelButton): ReactNode =>
     touchable ? (
