@@ -1,4 +1,4 @@
-import { type ChannelEntry, shownOutput } from "../domain/controls/channel-board";
+import { type ChannelEntry, shownLevel } from "../domain/controls/channel-board";
 import type { PanelButton } from "../domain/layout/resolve-panel";
 import { FULL_LEVEL } from "../domain/protocol/channel";
 
@@ -22,9 +22,8 @@ export function intentOf(button: PanelButton, entry: ChannelEntry | undefined): 
       needsConfirming: isLock || button.interlockedWith !== null,
     };
   }
-  const output = shownOutput(entry);
   const step = button.type === "dimmer" ? DIMMER_STEP : FULL_LEVEL;
-  const present = !output?.on ? 0 : button.type === "dimmer" ? output.level : FULL_LEVEL;
+  const present = shownLevel(button.type, entry);
   const level = present >= FULL_LEVEL ? 0 : (Math.floor(present / step) + 1) * step;
   const [up, down] = button.lock ? (["lock", "unlock"] as const) : (["on", "off"] as const);
   return { button, level, verb: level > 0 ? up : down, needsConfirming: isLock };

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
-import { type ChannelEntry, shownOutput } from "../domain/controls/channel-board";
+import { type ChannelEntry, shownLevel, shownOutput } from "../domain/controls/channel-board";
 import type { PanelButton } from "../domain/layout/resolve-panel";
-import { type Fault, FULL_LEVEL, type Output } from "../domain/protocol/channel";
+import type { Fault, Output } from "../domain/protocol/channel";
 import { type GlyphName, ICON_GLYPHS } from "./icon-glyphs";
 
 export type TileButton = Pick<PanelButton, "type" | "lock" | "icon" | "review">;
@@ -53,7 +53,7 @@ export function tileView(
       momentary && !output.on ? words : t("panel.was", { state: words.toLowerCase() }),
     );
 
-  const level = !output.on ? 0 : button.type === "dimmer" ? output.level : FULL_LEVEL;
+  const level = shownLevel(button.type, entry);
   if (entry?.pending) {
     return {
       condition: "pending",

@@ -9,12 +9,6 @@ import { faultMeaning } from "../../presentation/notice-words";
 
 const LEFT_OUT_NAMED = 8;
 
-function firstLines(t: TFunction, lines: string[], count: number): string {
-  const more =
-    lines.length > count ? [t("layout.leftOutMore", { count: lines.length - count })] : [];
-  return [...lines.slice(0, count), ...more].join("\n");
-}
-
 export interface FaultWords {
   channel: number;
   label: string;
@@ -42,13 +36,17 @@ export function faultWords(
 }
 
 export function leftOutMessage(t: TFunction, leftOut: ResolvedPanel["leftOut"]): Message {
-  const lines = leftOut.map(({ label, reason }) => t(`layout.reasons.${reason}`, { label }));
+  const lines: string[] = leftOut
+    .slice(0, LEFT_OUT_NAMED)
+    .map(({ label, reason }) => t(`layout.reasons.${reason}`, { label }));
+  const unnamed = leftOut.length - lines.length;
+  if (unnamed > 0) lines.push(t("layout.leftOutMore", { count: unnamed }));
 
   return {
     glyph: "alert",
     mood: "caution",
     title: t("layout.leftOut", { count: leftOut.length }),
-    body: firstLines(t, lines, LEFT_OUT_NAMED),
+    body: lines.join("\n"),
   };
 }
 

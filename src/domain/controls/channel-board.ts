@@ -1,5 +1,11 @@
 import { createStore } from "zustand/vanilla";
-import type { ChannelReport, Fault, Output } from "../protocol/channel";
+import {
+  type ChannelReport,
+  type ChannelType,
+  type Fault,
+  FULL_LEVEL,
+  type Output,
+} from "../protocol/channel";
 
 interface ChannelState extends Output {
   fault: Fault;
@@ -21,6 +27,13 @@ export type ChannelEntries = Readonly<Partial<Record<number, ChannelEntry>>>;
 /** What a control shows: the pending value, else the confirmed one. */
 export function shownOutput(entry: ChannelEntry | undefined): Output | undefined {
   return entry?.pending ?? entry?.known;
+}
+
+/** From 0 for off to 100. Only a dimmer has levels in between. */
+export function shownLevel(type: ChannelType, entry: ChannelEntry | undefined): number {
+  const output = shownOutput(entry);
+  if (!output?.on) return 0;
+  return type === "dimmer" ? output.level : FULL_LEVEL;
 }
 
 function isNews(report: ChannelReport, known: ChannelState | undefined): boolean {

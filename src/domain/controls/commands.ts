@@ -16,10 +16,9 @@ export interface Command {
   until?(): number;
   /** For a lease that is over before a retry could leave. */
   once?: boolean;
-  onEnd?(end: CommandEnd): void;
+  /** It was refused, went unanswered, or gave way to another in its interlock group. */
+  onUnconfirmed?(): void;
 }
-
-export type CommandEnd = "confirmed" | "refused" | "unanswered" | "superseded";
 
 function noticeFor(
   { button: { label }, level }: Command,
@@ -44,7 +43,7 @@ export class Commands {
   ) {
     connection.on("closed", () => {
       const labels = [...this.waiting.values()].map(({ command }) => command.button.label);
-      for (const channel of this.waiting.keys()) this.end(channel, "unanswered");
+      for (const channel of this.waiting.keys()) this.end(channel, "unconfirmed");
       if (labels.length > 0) notices.post({ kind: "no-response", labels });
     });
   }
@@ -58,7 +57,7 @@ export class Commands {
     // Not through `end`: the tile must not fall back to the confirmed value in between.
     this.waiting.get(channel)?.cancel();
     for (const rival of (on && button.interlockedWith) || []) {
-      if (this.waiting.get(rival)?.command.level) this.end(rival, "superseded");
+      if (this.waiting.get(rival)?.command.level) this.end(rival, "unconfirmed");
     }
 
     const request = this.connection.requests.send(
@@ -79,10 +78,7 @@ export class Commands {
         // A lost link ends every command at once, under one notice.
         if (result.kind === "link-lost") return;
         const notice = noticeFor(command, result);
-        this.end(
-          channel,
-          !notice ? "confirmed" : notice.kind === "no-response" ? "unanswered" : "refused",
-        );
+        this.end(channel, notice ? "unconfirmed" : "confirmed");
         if (notice) this.notices.post(notice);
       },
     );
@@ -91,11 +87,11 @@ export class Commands {
     return request.seq;
   }
 
-  private end(channel: number, end: CommandEnd): void {
+  private end(channel: number, end: "confirmed" | "unconfirmed"): void {
     const waiting = this.waiting.get(channel);
     this.waiting.delete(channel);
     waiting?.cancel();
     this.board.mark(channel, { pending: undefined });
-    waiting?.command.onEnd?.(end);
+    if (end === "unconfirmed") waiting?.command.onUnconfirmed?.();
   }
 }

@@ -6,7 +6,7 @@ import type { LinkSupervisor } from "../link/supervisor";
 import type { Notices } from "../notices";
 import type { Clock } from "../ports/clock";
 import { type ChannelType, FULL_LEVEL } from "../protocol/channel";
-import { ChannelBoard, type ChannelEntries, shownOutput } from "./channel-board";
+import { ChannelBoard, type ChannelEntries, shownLevel, shownOutput } from "./channel-board";
 import { Commands } from "./commands";
 import { Holds, type Touch } from "./holds";
 
@@ -49,8 +49,7 @@ export class Controls {
   /** The level that the button shows; 0 while it is off. */
   levelOf(buttonId: string): number {
     const button = this.panel.find(buttonId);
-    const output = button && shownOutput(this.board.entry(button.channel));
-    return output?.on ? output.level : 0;
+    return button ? shownLevel(button.type, this.board.entry(button.channel)) : 0;
   }
 
   /**

@@ -53,7 +53,7 @@ export class Holds {
 
   press(button: PanelButton, touch: Touch): void {
     const { timers, queue } = this.connection;
-    let until = this.leaseFrom(timers.now() - Math.max(0, touch.ageMs));
+    let until = this.leaseFromTouch(touch.ageMs);
     let renewedAt = timers.now();
     let cancelTick: Cancel | undefined;
     let withdraw: Cancel | undefined;
@@ -85,7 +85,7 @@ export class Holds {
   /** A tap that was over before it could count as a hold runs the output for a moment. */
   nudge(button: PanelButton, ageMs: number): void {
     const { timers } = this.connection;
-    const until = this.leaseFrom(timers.now() - Math.max(0, ageMs));
+    const until = this.leaseFromTouch(ageMs);
     const stop = timers.after(NUDGE_MS, () => this.release(button.id));
     this.start({ button, phase: { name: "timed", stop } }, () => until);
   }
@@ -113,6 +113,10 @@ export class Holds {
     return this.connection.unitClock.at(appTime) + LEASE_MS;
   }
 
+  private leaseFromTouch(ageMs: number): number {
+    return this.leaseFrom(this.connection.timers.now() - Math.max(0, ageMs));
+  }
+
   private start(hold: Hold, until: () => number): number {
     const { button } = hold;
     const nudged = this.byChannel.get(button.channel);
@@ -122,8 +126,8 @@ export class Holds {
       button,
       level: FULL_LEVEL,
       until,
-      onEnd: (end) => {
-        if (end !== "confirmed" && hold.phase.name === "renewing") this.halt(hold);
+      onUnconfirmed: () => {
+        if (hold.phase.name === "renewing") this.halt(hold);
       },
     });
     this.board.mark(button.channel, { held: true });
