@@ -235,6 +235,18 @@ test("a dimmer that was slid down to off comes back at the level the slide began
   expect(says(rig, "cargo-light")).toBe("75 %");
 });
 
+test("a level set at the vehicle after a slide to off is the one that a tap brings back", async () => {
+  rig.app.controls.setLevel("cargo-light", 0, 75);
+  for (const on of [true, false]) {
+    await rig.clock.advance(200);
+    rig.van.outputs.drive(CH.cargoLight, on, 30);
+  }
+  await rig.clock.advance(200);
+  rig.app.controls.toggle("cargo-light");
+  await rig.clock.advance(200);
+  expect(says(rig, "cargo-light")).toBe("30 %");
+});
+
 test("clicks are off by default, and then follow the setting and each button's soundOn", () => {
   const { cues, preferences } = rig.app;
   cues.switched({ soundOn: true }, "on");

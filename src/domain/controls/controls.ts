@@ -116,12 +116,18 @@ export class Controls {
   private follow(connection: Connection): void {
     const commands = new Commands(connection, this.board, this.notices);
     const holds = new Holds(connection, commands, this.board);
-    connection.on("state", (report) => this.board.learn(report, this.clock.wallTime()));
+    const slidOffFrom = new Map<number, number>();
+    connection.on("state", (report) => {
+      // Switched on by someone else, so the unit's own last level is the one to come back to.
+      if (report.on && !this.board.entry(report.channel)?.pending)
+        slidOffFrom.delete(report.channel);
+      this.board.learn(report, this.clock.wallTime());
+    });
     connection.on("status", (_, table) => this.board.learnAll(table, this.clock.wallTime()));
     // Info comes again when the unit's layout has changed, and a channel may now be something else.
     connection.on("info", () => holds.releaseAll());
     connection.on("ready", () => {
-      this.live = { commands, holds, slidOffFrom: new Map() };
+      this.live = { commands, holds, slidOffFrom };
     });
     connection.on("closed", () => {
       this.live = null;
