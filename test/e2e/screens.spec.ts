@@ -18,6 +18,31 @@ test("a scan that finds nothing stops by itself and gives advice", async ({ app,
   await expect(app.button("Scan")).toBeVisible();
 });
 
+test("Connection Information copies its report, with the last known values when offline", async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await app.connect();
+  await app.openSettings("Connection Information");
+  await page.evaluate(() => workbench.radio.set({ power: "off" }));
+  await expect(app.button("Identify")).toBeDisabled();
+  await app.button("Copy").click();
+  await expect(page.getByTestId("toast")).toContainText("Copied");
+  const report = await page.evaluate(() => navigator.clipboard.readText());
+  for (const line of [
+    "Serial number: G1-004217",
+    "Layout version: 7",
+    "Connection state: Not connected",
+    "MTU: 247",
+    "Last error: Turn on Bluetooth.",
+    "Link lost",
+  ]) {
+    expect(report).toContain(line);
+  }
+});
+
 test("a saved row offers Disconnect and Forget", async ({ app, page }) => {
   await app.connect();
   await app.back();
